@@ -1,0 +1,29 @@
+import {
+  defineEndpoint,
+  idParams,
+  pageQuery,
+  pageSchema,
+  regionSchema,
+} from '../core';
+import { eventSchema, eventTypeSchema } from './event';
+
+export const listEvents = defineEndpoint({
+  method: 'GET',
+  path: '/events',
+  summary: 'Events that have not ended, soonest first',
+  access: 'open',
+  query: pageQuery.extend({
+    type: eventTypeSchema.optional(),
+    region: regionSchema.optional(),
+  }),
+  reply: pageSchema(eventSchema),
+});
+
+export const getEvent = defineEndpoint({
+  method: 'GET',
+  path: '/events/:id',
+  summary: 'One event',
+  access: 'open',
+  params: idParams,
+  reply: eventSchema,
+});

@@ -1,0 +1,3 @@
+export * from './editorEndpoints';
+export * from './endpoints';
+export * from './event';

@@ -1,0 +1,20 @@
+import { defineEndpoint, idParams, pageQuery, pageSchema } from '../core';
+import { newsCategorySchema, newsPostSchema } from './newsPost';
+
+export const listNews = defineEndpoint({
+  method: 'GET',
+  path: '/news',
+  summary: 'Published posts, newest first',
+  access: 'open',
+  query: pageQuery.extend({ category: newsCategorySchema.optional() }),
+  reply: pageSchema(newsPostSchema),
+});
+
+export const getNewsPost = defineEndpoint({
+  method: 'GET',
+  path: '/news/:id',
+  summary: 'One published post',
+  access: 'open',
+  params: idParams,
+  reply: newsPostSchema,
+});
