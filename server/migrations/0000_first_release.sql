@@ -1,0 +1,131 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"opens_office" boolean NOT NULL,
+	"renews_with_use" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" integer GENERATED ALWAYS AS IDENTITY (sequence name "users_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"email" text,
+	"username" text NOT NULL,
+	"password_hash" text,
+	"first_name" text NOT NULL,
+	"last_name" text NOT NULL,
+	"phone" text,
+	"birth_date" date,
+	"city" text,
+	"tax_code" text,
+	"roles" text[] DEFAULT '{"supporter"}' NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"privacy_consent_at" timestamp (3) with time zone NOT NULL,
+	"marketing_consent" boolean DEFAULT false NOT NULL,
+	"notif_prefs" jsonb DEFAULT '{"events":true,"news":true,"community":true,"candidacy":true}'::jsonb NOT NULL,
+	"followed_regions" text[],
+	"usual_reminders" text[] DEFAULT '{"evening_before","two_hours"}' NOT NULL,
+	"quiet_hours" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_seq_unique" UNIQUE("seq"),
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_username_unique" UNIQUE("username")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"type" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"venue" text NOT NULL,
+	"city" text NOT NULL,
+	"region" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"capacity" integer,
+	"seats_taken" integer DEFAULT 0 NOT NULL,
+	"price_cents" integer DEFAULT 0 NOT NULL,
+	"members_only" boolean DEFAULT false NOT NULL,
+	"status" text DEFAULT 'published' NOT NULL,
+	"cancel_reason" text,
+	"moved_from" jsonb,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "events_within_capacity" CHECK ("events"."seats_taken" >= 0 and ("events"."capacity" is null or "events"."seats_taken" <= "events"."capacity")),
+	CONSTRAINT "events_end_after_start" CHECK ("events"."ends_at" > "events"."starts_at")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"year" integer NOT NULL,
+	"card_number" text NOT NULL,
+	"status" text NOT NULL,
+	"qr_token" text NOT NULL,
+	"fee_cents" integer NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	CONSTRAINT "memberships_qr_token_unique" UNIQUE("qr_token"),
+	CONSTRAINT "memberships_user_id_year_unique" UNIQUE("user_id","year")
+);
+--> statement-breakpoint
+CREATE TABLE "movement" (
+	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"name" text NOT NULL,
+	"contact_email" text,
+	"contact_phone" text,
+	"address" text,
+	"privacy_notice" text,
+	"privacy_notice_version" integer DEFAULT 0 NOT NULL,
+	"payment_instructions" text,
+	CONSTRAINT "movement_has_one_row" CHECK ("movement"."only_row")
+);
+--> statement-breakpoint
+CREATE TABLE "news_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"category" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"image_url" text,
+	"published_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"qr_token" text NOT NULL,
+	"price_cents" integer DEFAULT 0 NOT NULL,
+	"hold_expires_at" timestamp (3) with time zone,
+	"checked_in_at" timestamp (3) with time zone,
+	"checked_in_by" uuid,
+	"reminders" text[],
+	"booked_at" timestamp (3) with time zone,
+	CONSTRAINT "tickets_qr_token_unique" UNIQUE("qr_token")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_checked_in_by_users_id_fk" FOREIGN KEY ("checked_in_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "events_starts_at_id_index" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "news_posts_published_at_id_index" ON "news_posts" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "news_posts_category_published_at_id_index" ON "news_posts" USING btree ("category","published_at","id");--> statement-breakpoint
+CREATE INDEX "rate_limits_resets_at_index" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "tickets_one_live_per_person" ON "tickets" USING btree ("event_id","user_id") WHERE "tickets"."status" in ('pending_payment', 'valid', 'checked_in');--> statement-breakpoint
+CREATE INDEX "tickets_user_id_index" ON "tickets" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "tickets_hold_expires_at_index" ON "tickets" USING btree ("hold_expires_at") WHERE "tickets"."status" = 'pending_payment';

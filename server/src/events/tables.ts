@@ -1,0 +1,58 @@
+import type { Region } from '@arengo/contract/core';
+import type {
+  EventType,
+  MovementEvent,
+  TimeAndPlace,
+} from '@arengo/contract/events';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from '../platform/database/columns';
+
+export const events = pgTable(
+  'events',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    title: text().notNull(),
+    type: text().$type<EventType>().notNull(),
+    description: text().notNull().default(''),
+    venue: text().notNull(),
+    city: text().notNull(),
+    region: text().$type<Region>().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    starts_at: instant().notNull(),
+    ends_at: instant().notNull(),
+    capacity: integer(),
+    /** Always the number of live tickets. Lock the event before its tickets. */
+    seats_taken: integer().notNull().default(0),
+    price_cents: integer().notNull().default(0),
+    members_only: boolean().notNull().default(false),
+    status: text()
+      .$type<MovementEvent['status']>()
+      .notNull()
+      .default('published'),
+    cancel_reason: text(),
+    moved_from: jsonb().$type<TimeAndPlace>(),
+    version: integer().notNull().default(1),
+  },
+  (table) => [
+    index().on(table.starts_at, table.id),
+    index().on(table.ends_at),
+    check(
+      'events_within_capacity',
+      sql`${table.seats_taken} >= 0 and (${table.capacity} is null or ${table.seats_taken} <= ${table.capacity})`,
+    ),
+    check('events_end_after_start', sql`${table.ends_at} > ${table.starts_at}`),
+  ],
+);
+export type EventRow = typeof events.$inferSelect;

@@ -1,0 +1,36 @@
+import { accountsFeature } from './accounts';
+import { auditFeature } from './audit';
+import { candidaciesFeature } from './candidacies';
+import { communityFeature } from './community';
+import { documentsFeature } from './documents';
+import { doorFeature } from './door';
+import { eventsFeature } from './events';
+import { membershipFeature } from './membership';
+import { movementFeature } from './movement';
+import { newsFeature } from './news';
+import { notificationsFeature } from './notifications';
+import { paymentsFeature } from './payments';
+import { privacyFeature } from './privacy';
+import { supportFeature } from './support';
+import { ticketsFeature } from './tickets';
+import { platformFeature } from './platform';
+import type { Feature } from './platform/feature';
+
+export const features: Feature[] = [
+  platformFeature,
+  accountsFeature,
+  auditFeature,
+  candidaciesFeature,
+  communityFeature,
+  documentsFeature,
+  doorFeature,
+  eventsFeature,
+  membershipFeature,
+  movementFeature,
+  newsFeature,
+  notificationsFeature,
+  paymentsFeature,
+  privacyFeature,
+  supportFeature,
+  ticketsFeature,
+];
