@@ -1,0 +1,22 @@
+import { startMailStandIn } from './mail';
+import type { StandInOptions } from './standIn';
+
+const STARTERS = {
+  mail: startMailStandIn,
+};
+
+export type StandIns = {
+  [Name in keyof typeof STARTERS]: Awaited<ReturnType<(typeof STARTERS)[Name]>>;
+};
+
+export async function startStandIns(
+  options: StandInOptions,
+): Promise<StandIns> {
+  const started = await Promise.all(
+    Object.entries(STARTERS).map(async ([name, start]) => [
+      name,
+      await start(options),
+    ]),
+  );
+  return Object.fromEntries(started) as StandIns;
+}
