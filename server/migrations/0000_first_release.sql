@@ -102,6 +102,30 @@ CREATE TABLE "news_posts" (
 	"published_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"payer_name" text NOT NULL,
+	"payer_tax_code" text,
+	"purpose" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"provider" text NOT NULL,
+	"provider_ref" text DEFAULT '' NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"currency" text DEFAULT 'EUR' NOT NULL,
+	"status" text NOT NULL,
+	"checkout_url" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"paid_at" timestamp (3) with time zone,
+	"check_at" timestamp (3) with time zone,
+	"refund_reason" text,
+	"refund_requested_at" timestamp (3) with time zone,
+	"refund_error" text,
+	"refunded_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
@@ -127,6 +151,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_checked_in_by_users_id_fk" FOREIGN KEY ("checked_in_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -138,6 +163,11 @@ CREATE INDEX "events_starts_at_id_index" ON "events" USING btree ("starts_at","i
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "news_posts_published_at_id_index" ON "news_posts" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "news_posts_category_published_at_id_index" ON "news_posts" USING btree ("category","published_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_open_per_ref" ON "payments" USING btree ("ref_id") WHERE "payments"."status" = 'created';--> statement-breakpoint
+CREATE INDEX "payments_ref_id_index" ON "payments" USING btree ("ref_id");--> statement-breakpoint
+CREATE INDEX "payments_user_id_created_at_index" ON "payments" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "payments_created_at_id_index" ON "payments" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_check_at_index" ON "payments" USING btree ("check_at") WHERE "payments"."check_at" is not null;--> statement-breakpoint
 CREATE INDEX "rate_limits_resets_at_index" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_one_live_per_person" ON "tickets" USING btree ("event_id","user_id") WHERE "tickets"."status" in ('pending_payment', 'valid', 'checked_in');--> statement-breakpoint
 CREATE INDEX "tickets_user_id_index" ON "tickets" USING btree ("user_id");--> statement-breakpoint

@@ -1,2 +1,3 @@
+export * from './contactDetails';
 export * from './endpoints';
 export * from './membership';

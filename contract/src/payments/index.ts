@@ -1,0 +1,3 @@
+export * from './endpoints';
+export * from './payment';
+export * from './problems';
