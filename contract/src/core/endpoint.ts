@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { Access } from './roles';
+import type { UploadRules } from './uploads';
 
 /** One route, declared once for the server, its clients and the OpenAPI page. */
 export interface Endpoint {
@@ -12,6 +13,7 @@ export interface Endpoint {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  upload?: UploadRules;
   /** Only the fields named here leave the server. Left out, the reply is `{}`. */
   reply?: z.ZodType;
   /** The media type of a reply that is a file and not JSON. */

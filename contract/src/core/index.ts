@@ -8,3 +8,4 @@ export * from './qrTokens';
 export * from './regions';
 export * from './roles';
 export * from './socket';
+export * from './uploads';

@@ -2,6 +2,7 @@ import { defineEndpoint } from '@arengo/contract/core';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Feature } from './feature';
+import { removeLooseFiles } from './files/storage';
 import { route } from './http/route';
 import { VERSION } from './paths';
 import { pruneRateLimits } from './rateLimit';
@@ -21,5 +22,5 @@ export const platformFeature: Feature = {
       return { status: 'ok' as const, version: VERSION };
     }),
   ],
-  sweeps: [pruneRateLimits],
+  sweeps: [pruneRateLimits, removeLooseFiles],
 };

@@ -10,3 +10,9 @@ export const rateLimits = pgTable(
   },
   (table) => [index().on(table.resets_at)],
 );
+
+/** Files that no record owns: uploads not yet claimed, and those of deleted records. */
+export const looseFiles = pgTable('loose_files', {
+  name: text().primaryKey(),
+  remove_at: instant().notNull(),
+});

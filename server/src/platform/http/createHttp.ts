@@ -1,5 +1,6 @@
 import { problems, type Access } from '@arengo/contract/core';
 import { MINUTE } from '@arengo/contract/time';
+import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, {
@@ -90,6 +91,7 @@ export function createHttp(
   void http.register(websocket, {
     options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
   });
+  void http.register(multipart);
   void http.register(swagger, {
     openapi: {
       info: { title: 'Arengo', version: VERSION },

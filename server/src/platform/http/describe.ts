@@ -13,6 +13,7 @@ export function describeEndpoint({
   params,
   query,
   body,
+  upload,
   reply,
   produces,
 }: Endpoint): FastifySchema {
@@ -33,6 +34,10 @@ export function describeEndpoint({
     ...(params && { params: jsonSchema(params) }),
     ...(query && { querystring: jsonSchema(query) }),
     ...(body && { body: jsonSchema(body) }),
+    ...(upload && {
+      consumes: ['multipart/form-data'],
+      body: jsonSchema(z.object({ ...upload.fields?.shape, file: z.file() })),
+    }),
     response: { 200: { description: 'Done', ...success } },
   };
 }
