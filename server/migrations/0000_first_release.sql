@@ -126,6 +126,11 @@ CREATE TABLE "payments" (
 	"refunded_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "loose_files" (
+	"name" text PRIMARY KEY NOT NULL,
+	"remove_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,

@@ -22,7 +22,7 @@ export interface TestStackOptions {
 }
 
 // Below the range that the system hands out, so that no connection takes the port before the stack does.
-function freePort() {
+export function freePort() {
   const first = randomInt(12_000, 32_000);
   return getPort({ port: portNumbers(first, first + 100) });
 }

@@ -1,0 +1,1 @@
+export default { 'GET /news': 'open', 'GET /news/:id': 'open' };
