@@ -14,6 +14,7 @@ export const userSchema = z.object({
   /** Null only for an Apple account whose token carried no address. */
   email: z.string().nullable(),
   username: z.string(),
+  has_password: z.boolean(),
   first_name: z.string(),
   last_name: z.string(),
   phone: z.string().nullable(),

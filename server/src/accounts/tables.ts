@@ -1,5 +1,6 @@
 import type { NotifPrefs, Reminder } from '@arengo/contract/accounts';
 import type { Language, Region, Role } from '@arengo/contract/core';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -20,6 +21,9 @@ export const users = pgTable('users', {
   email: text().unique(),
   username: text().notNull().unique(),
   password_hash: text(),
+  has_password: boolean()
+    .notNull()
+    .generatedAlwaysAs(sql`password_hash is not null`),
   first_name: text().notNull(),
   last_name: text().notNull(),
   phone: text(),
@@ -59,4 +63,77 @@ export const sessions = pgTable(
     expires_at: instant().notNull(),
   },
   (table) => [index().on(table.user_id), index().on(table.expires_at)],
+);
+
+/** Every consent given or withdrawn, with the privacy notice in force at the time. */
+export const consents = pgTable(
+  'consents',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    user_id: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    kind: text().$type<'privacy' | 'marketing'>().notNull(),
+    granted: boolean().notNull(),
+    notice_version: integer().notNull(),
+    at: instant().notNull(),
+  },
+  (table) => [index().on(table.user_id)],
+);
+
+/** A filled-in form whose address is not proved yet. It reserves neither address nor username. */
+export const registrations = pgTable(
+  'registrations',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull(),
+    username: text().notNull(),
+    password_hash: text().notNull(),
+    first_name: text().notNull(),
+    last_name: text().notNull(),
+    language: text().$type<Language>().notNull(),
+    marketing_consent: boolean().notNull(),
+    notice_version: integer().notNull(),
+    privacy_consent_at: instant().notNull(),
+    expires_at: instant().notNull(),
+  },
+  (table) => [index().on(table.email), index().on(table.expires_at)],
+);
+export type RegistrationRow = typeof registrations.$inferSelect;
+
+export type CodePurpose = 'verify' | 'sign_in' | 'reset' | 'office';
+
+/** A code asked for an unknown address has a row too, with no owner. */
+export const mailedCodes = pgTable(
+  'mailed_codes',
+  {
+    id: uuid().primaryKey(),
+    /** A hash of what the code is for, by which a new code replaces the last. */
+    slot: text().notNull().unique(),
+    purpose: text().$type<CodePurpose>().notNull(),
+    user_id: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    registration_id: uuid().references(() => registrations.id, {
+      onDelete: 'cascade',
+    }),
+    /** Null until the job that mails the code has drawn it. */
+    code_hash: text(),
+    expires_at: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.user_id),
+    index().on(table.registration_id),
+    index().on(table.expires_at),
+  ],
+);
+export type MailedCodeRow = typeof mailedCodes.$inferSelect;
+
+/** Guesses at a password or code since the last right one. */
+export const guessCounts = pgTable(
+  'guess_counts',
+  {
+    key: text().primaryKey(),
+    guesses: integer().notNull(),
+    expires_at: instant().notNull(),
+  },
+  (table) => [index().on(table.expires_at)],
 );
