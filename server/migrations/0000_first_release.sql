@@ -143,6 +143,82 @@ CREATE TABLE "news_posts" (
 	"published_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "broadcast_ranges" (
+	"broadcast_id" uuid NOT NULL,
+	"first_seq" integer NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"remaining" integer[],
+	"reached_devices" integer[] DEFAULT '{}' NOT NULL,
+	"tally" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	CONSTRAINT "broadcast_ranges_broadcast_id_first_seq_pk" PRIMARY KEY("broadcast_id","first_seq")
+);
+--> statement-breakpoint
+CREATE TABLE "broadcast_reads" (
+	"user_id" uuid NOT NULL,
+	"broadcast_id" uuid NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "broadcast_reads_user_id_broadcast_id_pk" PRIMARY KEY("user_id","broadcast_id")
+);
+--> statement-breakpoint
+CREATE TABLE "broadcasts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"topic" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	"regions" text[],
+	"members_of" integer,
+	"wording" jsonb,
+	"data" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	CONSTRAINT "broadcasts_subject_id_kind_unique" UNIQUE("subject_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "device_tokens_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"token" text NOT NULL,
+	"platform" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "device_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"topic" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"key" text DEFAULT '',
+	"sending_id" uuid,
+	"details" jsonb,
+	"state" text DEFAULT 'waiting' NOT NULL,
+	"send_at" timestamp (3) with time zone NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"body" text DEFAULT '' NOT NULL,
+	"data" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"quiet_hours" text DEFAULT 'wait' NOT NULL,
+	"stale_at" timestamp (3) with time zone,
+	"read_at" timestamp (3) with time zone,
+	"push" text DEFAULT 'pending' NOT NULL,
+	"push_due_at" timestamp (3) with time zone,
+	"push_failures" integer DEFAULT 0 NOT NULL,
+	"reached_devices" integer[] DEFAULT '{}' NOT NULL,
+	"mail" text,
+	"mail_due_at" timestamp (3) with time zone,
+	"mail_failures" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "notices_once" UNIQUE("user_id","kind","subject_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "past_preferences" (
+	"user_id" uuid NOT NULL,
+	"until" timestamp (3) with time zone NOT NULL,
+	"notif_prefs" jsonb NOT NULL,
+	"followed_regions" text[],
+	CONSTRAINT "past_preferences_user_id_until_pk" PRIMARY KEY("user_id","until")
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid,
@@ -200,6 +276,13 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broadcast_ranges" ADD CONSTRAINT "broadcast_ranges_broadcast_id_broadcasts_id_fk" FOREIGN KEY ("broadcast_id") REFERENCES "public"."broadcasts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broadcast_reads" ADD CONSTRAINT "broadcast_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "broadcast_reads" ADD CONSTRAINT "broadcast_reads_broadcast_id_broadcasts_id_fk" FOREIGN KEY ("broadcast_id") REFERENCES "public"."broadcasts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_preferences" ADD CONSTRAINT "past_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -219,6 +302,18 @@ CREATE INDEX "events_starts_at_id_index" ON "events" USING btree ("starts_at","i
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "news_posts_published_at_id_index" ON "news_posts" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "news_posts_category_published_at_id_index" ON "news_posts" USING btree ("category","published_at","id");--> statement-breakpoint
+CREATE INDEX "broadcast_ranges_due_at_index" ON "broadcast_ranges" USING btree ("due_at") WHERE "broadcast_ranges"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "broadcast_reads_broadcast_id_index" ON "broadcast_reads" USING btree ("broadcast_id");--> statement-breakpoint
+CREATE INDEX "broadcasts_sent_at_id_index" ON "broadcasts" USING btree ("sent_at","id");--> statement-breakpoint
+CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "notices_kind_send_at_index" ON "notices" USING btree ("kind","send_at") WHERE "notices"."state" = 'waiting';--> statement-breakpoint
+CREATE INDEX "notices_kind_push_due_at_index" ON "notices" USING btree ("kind","push_due_at") WHERE "notices"."push_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "notices_kind_mail_due_at_index" ON "notices" USING btree ("kind","mail_due_at") WHERE "notices"."mail_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "notices_user_id_send_at_id_index" ON "notices" USING btree ("user_id","send_at","id") WHERE "notices"."state" = 'sent';--> statement-breakpoint
+CREATE INDEX "notices_sending_id_index" ON "notices" USING btree ("sending_id") WHERE "notices"."sending_id" is not null;--> statement-breakpoint
+CREATE INDEX "notices_send_at_index" ON "notices" USING btree ("send_at") WHERE "notices"."state" <> 'waiting';--> statement-breakpoint
+CREATE INDEX "past_preferences_until_index" ON "past_preferences" USING btree ("until");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_open_per_ref" ON "payments" USING btree ("ref_id") WHERE "payments"."status" = 'created';--> statement-breakpoint
 CREATE INDEX "payments_ref_id_index" ON "payments" USING btree ("ref_id");--> statement-breakpoint
 CREATE INDEX "payments_user_id_created_at_index" ON "payments" USING btree ("user_id","created_at");--> statement-breakpoint

@@ -1,0 +1,4 @@
+export * from './deliveryCounts';
+export * from './endpoints';
+export * from './notice';
+export * from './quietHours';
