@@ -1,0 +1,87 @@
+import type { ExpoConfig } from 'expo/config';
+import english from './locales/en.json';
+import { version } from './package.json';
+import brand from './src/constants/brand.json';
+
+const applicationId = process.env.APPLICATION_ID ?? 'org.arengo.app';
+const server = new URL(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost');
+// Both platforms hand a shared link to the app only if it is served over HTTPS.
+const linkHosts = server.protocol === 'https:' ? [server.hostname] : [];
+
+const config: ExpoConfig = {
+  name: 'Arengo',
+  slug: 'arengo',
+  scheme: 'arengo',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  primaryColor: brand.primary,
+  icon: './assets/icon.png',
+  locales: { en: './locales/en.json', it: './locales/it.json' },
+  experiments: { baseUrl: '/app' },
+  ios: {
+    bundleIdentifier: applicationId,
+    usesAppleSignIn: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...english.ios, CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: applicationId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: brand.primary,
+    },
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_SETTINGS',
+    ].map((name) => `android.permission.${name}`),
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/app/' }],
+    })),
+  },
+  web: {
+    output: 'single',
+    favicon: './assets/favicon.png',
+    themeColor: brand.primary,
+  },
+  plugins: [
+    'expo-apple-authentication',
+    'expo-background-task',
+    [
+      'expo-camera',
+      {
+        cameraPermission: english.ios.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'it'] }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: brand.primary },
+    ],
+    [
+      'expo-secure-store',
+      { faceIDPermission: false, configureAndroidBackup: false },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/adaptive-icon.png',
+        imageWidth: 260,
+        backgroundColor: brand.primary,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,71 @@
+import { storage } from '../helpers/storage';
+import { fitWithin } from '../utils/fitWithin';
+
+/**
+ * Each shelf drops its own oldest copies, so no amount of browsing can push
+ * out the card or a ticket. Sizes are in characters: at three bytes each, a
+ * copy stays far below Android's 2 MB a row.
+ */
+const SHELF_SIZES = { essential: 750_000, browsed: 750_000 };
+const COPY_SIZE = 150_000;
+const PREFIX = 'saved/';
+
+export type Shelf = keyof typeof SHELF_SIZES;
+
+interface SavedCopy {
+  data: unknown;
+  receivedAt: number;
+}
+
+/** Newest first. */
+type ShelfIndex = { key: string; size: number }[];
+
+/** The cache key of a query that is kept offline starts with its shelf. */
+export function shelfOf(key: string): Shelf | undefined {
+  return (Object.keys(SHELF_SIZES) as Shelf[]).find((shelf) =>
+    key.startsWith(`${shelf}/`),
+  );
+}
+
+let lastTask: Promise<unknown> = Promise.resolve();
+
+// In turn, so that a save cannot land after the clearing that followed it.
+// A full or damaged store costs the offline copy, never the live data.
+function inTurn<Result>(task: () => Promise<Result>): Promise<Result | void> {
+  const result = lastTask.then(task).catch(console.warn);
+  lastTask = result;
+  return result;
+}
+
+async function shelve(
+  shelf: Shelf,
+  key: string,
+  copy: SavedCopy,
+): Promise<void> {
+  const data = fitWithin(copy.data, COPY_SIZE);
+  if (data === undefined) return storage.remove(PREFIX + key);
+
+  const earlier = (await storage.read<ShelfIndex>(PREFIX + shelf)) ?? [];
+  const index = [
+    { key, size: JSON.stringify(data).length },
+    ...earlier.filter((entry) => entry.key !== key),
+  ];
+  let used = 0;
+  const kept = index.filter(({ size }) => (used += size) <= SHELF_SIZES[shelf]);
+  await storage.remove(
+    ...index.slice(kept.length).map((entry) => PREFIX + entry.key),
+  );
+  await storage.write(PREFIX + shelf, kept);
+  await storage.write(PREFIX + key, { ...copy, data });
+}
+
+export const offlineCache = {
+  read: (key: string): Promise<SavedCopy | null | void> =>
+    inTurn(() => storage.read<SavedCopy>(PREFIX + key)),
+
+  save: (shelf: Shelf, key: string, copy: SavedCopy): Promise<void> =>
+    inTurn(() => shelve(shelf, key, copy)),
+
+  clear: (): Promise<void> =>
+    inTurn(async () => storage.remove(...(await storage.keys(PREFIX)))),
+};

@@ -1,0 +1,114 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+import {
+  colors,
+  radius,
+  shadows,
+  spacing,
+  TOUCH_TARGET,
+  typography,
+  type TextVariant,
+} from '../../constants';
+import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
+import type { Choice } from './Choice';
+
+interface Props<Value> extends Choice<Value> {
+  placeholder?: string;
+  variant?: TextVariant;
+  style?: StyleProp<ViewStyle>;
+}
+
+// The library's own touchables take the focus but have no role to give.
+const AS_BUTTON = { role: 'button', tabIndex: -1 } as const;
+
+/** A dropdown. */
+export function Select<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  placeholder,
+  variant = 'label',
+  style,
+}: Props<Value>): ReactElement {
+  const { t } = useTranslation();
+  // The library writes into its items, and takes a null value for no choice.
+  const items = useMemo(
+    () => options.map((option) => ({ ...option, key: String(option.value) })),
+    [options],
+  );
+  const chosen = items.find((item) => item.value === value);
+  const shown = chosen?.label ?? placeholder ?? t('common.form.choose');
+  const name = `${label}: ${shown}`;
+  const text = [typography[variant], styles.text];
+
+  return (
+    <Dropdown
+      data={items}
+      labelField="label"
+      valueField="key"
+      value={chosen?.key}
+      onChange={(item: (typeof items)[number]) => onChange(item.value)}
+      accessibilityLabel={name}
+      placeholder={shown}
+      autoScroll={false}
+      inverted={false}
+      activeColor={colors.infoTint}
+      style={[styles.box, style]}
+      containerStyle={styles.menu}
+      selectedTextStyle={text}
+      placeholderStyle={[text, styles.placeholder]}
+      selectedTextProps={{ ...AS_BUTTON, 'aria-label': name, numberOfLines: 1 }}
+      renderRightIcon={(isOpen) => (
+        <Icon
+          name={isOpen ? 'chevron-up' : 'chevron-down'}
+          size={18}
+          color="text"
+        />
+      )}
+      renderItem={(item: (typeof items)[number], isChosen) => (
+        <View {...AS_BUTTON} style={styles.item}>
+          <Text
+            variant={variant}
+            color={isChosen ? 'primary' : 'text'}
+            style={styles.itemLabel}
+          >
+            {item.label}
+          </Text>
+          {isChosen && <Icon name="checkmark" size={18} />}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.panel,
+    backgroundColor: colors.fill,
+  },
+  // The padding is on the text, since only that part of the box takes taps.
+  text: { paddingVertical: 13, color: colors.text, textAlign: 'left' },
+  placeholder: { color: colors.muted },
+  menu: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    boxShadow: shadows.raised,
+  },
+  item: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  itemLabel: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../../constants';
+import {
+  FreshnessContext,
+  type Freshness,
+} from '../../context/FreshnessContext';
+import { OfflineBar } from './OfflineBar';
+import { TopBar, type TopBarProps } from './TopBar';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface Props extends TopBarProps {
+  /** Indigo from top to bottom. */
+  dark?: boolean;
+  /** False when the content scrolls by itself, as a list does. It then gets no padding. */
+  scroll?: boolean;
+  onRefresh?: () => unknown;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  dark,
+  scroll = true,
+  onRefresh,
+  footer,
+  children,
+  ...topBar
+}: Props): ReactElement {
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isFocused = useIsFocused();
+  const { bottom } = useSafeAreaInsets();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const [freshness, setFreshness] = useState<Freshness>({});
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        dark && styles.dark,
+        !isTab && { paddingBottom: bottom },
+      ]}
+    >
+      {/* Android draws edge to edge, so like iOS it does not shrink the window for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <TopBar {...topBar} isTab={isTab} />
+        {isFocused && <OfflineBar {...freshness} />}
+        <FreshnessContext value={setFreshness}>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+        </FreshnessContext>
+        {footer ? (
+          <View style={[styles.footer, !dark && styles.ruled]}>{footer}</View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  dark: { backgroundColor: colors.primary },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
+});

@@ -1,0 +1,3 @@
+export const SERVER_ADDRESS: string = (
+  process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000'
+).replace(/\/+$/, '');

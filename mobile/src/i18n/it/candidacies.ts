@@ -1,0 +1,3 @@
+import type { candidacies as english } from '../en/candidacies';
+
+export const candidacies: typeof english = {};

@@ -1,0 +1,3 @@
+import type { membership as english } from '../en/membership';
+
+export const membership: typeof english = {};

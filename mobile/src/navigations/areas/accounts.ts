@@ -1,0 +1,7 @@
+import type { Area } from '../Area';
+
+export type AccountsParams = Record<never, never>;
+
+export const accountsArea: Area<AccountsParams> = {
+  screens: {},
+};

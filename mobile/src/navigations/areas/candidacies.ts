@@ -1,0 +1,7 @@
+import type { Area } from '../Area';
+
+export type CandidaciesParams = Record<never, never>;
+
+export const candidaciesArea: Area<CandidaciesParams> = {
+  screens: {},
+};

@@ -1,0 +1,7 @@
+import type { Area } from '../Area';
+
+export type DoorParams = Record<never, never>;
+
+export const doorArea: Area<DoorParams> = {
+  screens: {},
+};

@@ -1,0 +1,7 @@
+import type { Area } from '../Area';
+
+export type EventsParams = Record<never, never>;
+
+export const eventsArea: Area<EventsParams> = {
+  screens: {},
+};

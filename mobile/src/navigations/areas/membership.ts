@@ -1,0 +1,7 @@
+import type { Area } from '../Area';
+
+export type MembershipParams = Record<never, never>;
+
+export const membershipArea: Area<MembershipParams> = {
+  screens: {},
+};

@@ -1,0 +1,7 @@
+import type { Area } from '../Area';
+
+export type NotificationsParams = Record<never, never>;
+
+export const notificationsArea: Area<NotificationsParams> = {
+  screens: {},
+};

@@ -1,0 +1,7 @@
+import type { Area } from '../Area';
+
+export type SupportParams = Record<never, never>;
+
+export const supportArea: Area<SupportParams> = {
+  screens: {},
+};

@@ -1,0 +1,10 @@
+import { languageListeners } from './language.listeners';
+import { offlineListeners } from './offline.listeners';
+import { sessionListeners } from './session.listeners';
+import type { Listen } from './store';
+
+export const LISTENERS: ((listen: Listen) => void)[] = [
+  sessionListeners,
+  offlineListeners,
+  languageListeners,
+];

@@ -1,0 +1,12 @@
+import type { CallApi } from '../api/callApi';
+import type { HttpTransport } from './HttpTransport';
+import type { RealtimeService } from './RealtimeService';
+
+/** Everything through which the app reaches the outside. */
+export interface Services {
+  http: HttpTransport;
+  realtime: RealtimeService;
+}
+
+/** `call` reaches the API as the signed-in person, once the services are built. */
+export type ServicesFactory = (call: CallApi) => Services;

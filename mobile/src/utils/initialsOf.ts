@@ -1,0 +1,8 @@
+/** The first letters of a name's first and last words. */
+export function initialsOf(name: string): string {
+  const [first = '', ...others] = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => [...word][0]);
+  return (first + (others.at(-1) ?? '')).toUpperCase();
+}
