@@ -4,7 +4,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 const DEV_FOLDER = path.resolve(__dirname, '../dev') + path.sep;
 const SERVICES = path.resolve(__dirname, 'src/services/createServices.ts');
 const STAND_IN_SERVICES = path.join(DEV_FOLDER, 'app/createServices.ts');
-const usesStandIns = Boolean(process.env.EXPO_PUBLIC_STAND_INS);
+const usesStandIns = Boolean(process.env.ARENGO_STAND_INS);
+
+// Only settings with this prefix reach the bundle, where the list is read.
+if (usesStandIns)
+  process.env.EXPO_PUBLIC_STAND_INS = process.env.ARENGO_STAND_INS;
 
 const config = getDefaultConfig(__dirname);
 

@@ -59,7 +59,7 @@ export function replyError({ status, headers, body }: HttpReply): ApiError {
         problems.server_fault,
     );
   const retryAfterSeconds = Number(headers['retry-after']);
-  if (status !== 429 || !retryAfterSeconds) return { ...said, status };
+  if (!retryAfterSeconds) return { ...said, status };
   return {
     ...said,
     status,

@@ -7,7 +7,7 @@ import {
 import type { RootState } from '../reducers/store';
 import type { SendOptions } from '../services/HttpTransport';
 import { isApiError, type ApiError } from './apiError';
-import { callApi } from './callApi';
+import { callApi, type RequestOf } from './callApi';
 import { offlineCache, shelfOf } from './offlineCache';
 import { TAGS } from './tags';
 
@@ -41,7 +41,7 @@ async function showSavedCopy({
       } as never,
     ],
     { keepRequestState: true },
-  );
+  ) as { type: string; meta?: object };
   dispatch({
     ...upsert,
     meta: { ...upsert.meta, timestamp: copy.receivedAt, isSavedCopy: true },
@@ -53,7 +53,10 @@ const baseQuery: BaseQuery = async ({ endpoint, request, options }, api) => {
   try {
     return {
       data: await api.dispatch(
-        callApi(endpoint, request, { ...options, signal: api.signal }),
+        callApi(endpoint, request as RequestOf<Endpoint>, {
+          ...options,
+          signal: api.signal,
+        }),
       ),
     };
   } catch (error) {

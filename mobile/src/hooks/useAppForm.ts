@@ -53,7 +53,7 @@ export function useAppForm<Typed extends FieldValues, Tidied>({
         { shouldFocus: index === 0 },
       ),
     );
-    const mustWait = isApiError(error) && error.status === 429;
+    const mustWait = isApiError(error) && error.retryAfterSeconds;
     if (inForm.length === 0 || mustWait)
       form.setError('root', { message: messageOf(error) });
   }

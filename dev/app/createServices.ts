@@ -1,0 +1,28 @@
+import { createServices as createRealServices } from '../../mobile/src/services/createServices';
+import type {
+  Services,
+  ServicesFactory,
+} from '../../mobile/src/services/Services';
+
+type StandIn = (...needs: Parameters<ServicesFactory>) => Partial<Services>;
+
+/** By the names that ARENGO_STAND_INS takes. */
+const STAND_INS: Record<string, StandIn> = {};
+
+function standInNamed(name: string): StandIn {
+  const standIn = STAND_INS[name.trim()];
+  if (standIn) return standIn;
+  throw new Error(
+    `ARENGO_STAND_INS takes ${Object.keys(STAND_INS).join(', ')}, and not "${name}".`,
+  );
+}
+
+export const createServices: ServicesFactory = (call) => {
+  const names: string = process.env.EXPO_PUBLIC_STAND_INS ?? '';
+  return names
+    .split(',')
+    .reduce(
+      (services, name) => ({ ...services, ...standInNamed(name)(call) }),
+      createRealServices(call),
+    );
+};
