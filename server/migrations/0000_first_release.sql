@@ -254,6 +254,12 @@ CREATE TABLE "rate_limits" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "seat_requests" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "seat_requests_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "tickets" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -266,6 +272,9 @@ CREATE TABLE "tickets" (
 	"checked_in_by" uuid,
 	"reminders" text[],
 	"booked_at" timestamp (3) with time zone,
+	"booked_for" jsonb,
+	"release_cause" text,
+	"changed_in" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL,
 	CONSTRAINT "tickets_qr_token_unique" UNIQUE("qr_token")
 );
 --> statement-breakpoint
@@ -284,6 +293,8 @@ ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "past_preferences" ADD CONSTRAINT "past_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seat_requests" ADD CONSTRAINT "seat_requests_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seat_requests" ADD CONSTRAINT "seat_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_checked_in_by_users_id_fk" FOREIGN KEY ("checked_in_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -320,6 +331,10 @@ CREATE INDEX "payments_user_id_created_at_index" ON "payments" USING btree ("use
 CREATE INDEX "payments_created_at_id_index" ON "payments" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_check_at_index" ON "payments" USING btree ("check_at") WHERE "payments"."check_at" is not null;--> statement-breakpoint
 CREATE INDEX "rate_limits_resets_at_index" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "seat_requests_user_id_index" ON "seat_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_one_live_per_person" ON "tickets" USING btree ("event_id","user_id") WHERE "tickets"."status" in ('pending_payment', 'valid', 'checked_in');--> statement-breakpoint
-CREATE INDEX "tickets_user_id_index" ON "tickets" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "tickets_hold_expires_at_index" ON "tickets" USING btree ("hold_expires_at") WHERE "tickets"."status" = 'pending_payment';
+CREATE INDEX "tickets_user_id_event_id_index" ON "tickets" USING btree ("user_id","event_id");--> statement-breakpoint
+CREATE INDEX "tickets_event_id_id_index" ON "tickets" USING btree ("event_id","id");--> statement-breakpoint
+CREATE INDEX "tickets_event_id_changed_in_index" ON "tickets" USING btree ("event_id","changed_in");--> statement-breakpoint
+CREATE INDEX "tickets_checked_in_by_index" ON "tickets" USING btree ("checked_in_by") WHERE "tickets"."checked_in_by" is not null;--> statement-breakpoint
+CREATE INDEX "tickets_event_id_hold_expires_at_index" ON "tickets" USING btree ("event_id","hold_expires_at") WHERE "tickets"."status" = 'pending_payment';

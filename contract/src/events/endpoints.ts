@@ -27,3 +27,12 @@ export const getEvent = defineEndpoint({
   params: idParams,
   reply: eventSchema,
 });
+
+export const getEventCalendar = defineEndpoint({
+  method: 'GET',
+  path: '/events/:id/calendar.ics',
+  summary: 'The event as a calendar entry',
+  access: 'open',
+  params: idParams,
+  produces: 'text/calendar',
+});

@@ -1,2 +1,4 @@
 export * from './endpoints';
+export * from './problems';
+export * from './reminders';
 export * from './ticket';

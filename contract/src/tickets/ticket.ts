@@ -19,6 +19,18 @@ export const LIVE_TICKET_STATUSES: TicketStatus[] = [
   'checked_in',
 ];
 
+/** How long an unpaid ticket keeps its seat. */
+export const HOLD_MINUTES = 15;
+
+export const releaseCauseSchema = z.enum([
+  'holder_cancelled',
+  'hold_expired',
+  'event_cancelled',
+  'membership_revoked',
+  'account_deleted',
+]);
+export type ReleaseCause = z.infer<typeof releaseCauseSchema>;
+
 export const ticketSchema = z.object({
   id: idSchema,
   event_id: idSchema,
@@ -35,7 +47,12 @@ export const ticketSchema = z.object({
   reminders: z.array(reminderSchema).nullable(),
   /** When it became valid. */
   booked_at: instantSchema.nullable(),
-  /** Travels with the ticket, so that the ticket opens offline by itself. */
+  /** Why it is cancelled or refunded. */
+  release_cause: releaseCauseSchema.nullable(),
+  /**
+   * Travels with the ticket, so that the ticket opens offline by itself. Here
+   * `moved_from` is what the holder booked, if that has changed since.
+   */
   event: eventSchema.omit({ description: true }),
 });
 export type Ticket = z.infer<typeof ticketSchema>;

@@ -1,0 +1,58 @@
+import {
+  getEditedEvent,
+  getEvent,
+  listEditedEvents,
+  listEvents,
+  type EditedEvent,
+} from '@arengo/contract/events';
+import type { Page, PageQuery } from '@arengo/contract/core';
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../platform/database/connection';
+import { keyset } from '../platform/database/keyset';
+import { route, type Sendable } from '../platform/http/route';
+import { findEvent } from './findEvent';
+import { showEvent } from './showEvent';
+import { events } from './tables';
+
+async function pageOfEvents(
+  db: Db,
+  query: PageQuery,
+  direction: 'asc' | 'desc',
+  conditions: (SQL | undefined)[],
+): Promise<Page<Sendable<EditedEvent>>> {
+  const paging = keyset(query, direction, [events.starts_at, events.id]);
+  const rows = await db
+    .select()
+    .from(events)
+    .where(and(...conditions, paging.after))
+    .orderBy(...paging.order)
+    .limit(paging.limit);
+  return paging.page(rows.map(showEvent), (row) => [row.starts_at, row.id]);
+}
+
+export const listEventsRoute = route(listEvents, ({ db, clock }, { query }) =>
+  pageOfEvents(db, query, 'asc', [
+    gt(events.ends_at, clock.now()),
+    query.type && eq(events.type, query.type),
+    query.region && eq(events.region, query.region),
+  ]),
+);
+
+export const listEditedEventsRoute = route(
+  listEditedEvents,
+  ({ db, clock }, { query }) => {
+    const coming = query.when === 'coming';
+    return pageOfEvents(db, query, coming ? 'asc' : 'desc', [
+      (coming ? gt : lte)(events.ends_at, clock.now()),
+      query.q
+        ? sql`strpos(lower(${events.title} || ' ' || ${events.city}), lower(${query.q})) > 0`
+        : undefined,
+    ]);
+  },
+);
+
+export const getEventRoutes = [getEvent, getEditedEvent].map((endpoint) =>
+  route(endpoint, async ({ db }, { params }) =>
+    showEvent(await findEvent(db, params.id)),
+  ),
+);

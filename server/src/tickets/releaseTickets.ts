@@ -1,0 +1,35 @@
+import type { ReleaseCause } from '@arengo/contract/tickets';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { events } from '../events/tables';
+import type { InTransaction } from '../payments/purchase';
+import { undoPayments } from '../payments/undoPayments';
+import { tickets } from './tables';
+import { isLive } from './ticketStates';
+
+/**
+ * Cancels the live tickets of a locked event, or those that match `which`,
+ * frees their seats and refunds them. Returns the ids of those it changed.
+ */
+export async function releaseTickets(
+  context: InTransaction,
+  eventId: string,
+  cause: ReleaseCause,
+  which?: SQL,
+): Promise<string[]> {
+  const released = await context.db
+    .update(tickets)
+    .set({ status: 'cancelled', release_cause: cause })
+    .where(and(eq(tickets.event_id, eventId), isLive, which))
+    .returning({ id: tickets.id, price_cents: tickets.price_cents });
+  if (released.length === 0) return [];
+
+  await context.db
+    .update(events)
+    .set({ seats_taken: sql`${events.seats_taken} - ${released.length}` })
+    .where(eq(events.id, eventId));
+  await undoPayments(
+    context,
+    released.filter((ticket) => ticket.price_cents > 0).map(({ id }) => id),
+  );
+  return released.map(({ id }) => id);
+}

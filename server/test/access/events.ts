@@ -1,0 +1,12 @@
+const EDITORS = ['editor', 'admin'];
+
+export default {
+  'GET /events': 'open',
+  'GET /events/:id': 'open',
+  'GET /events/:id/calendar.ics': 'open',
+  'GET /admin/events': EDITORS,
+  'GET /admin/events/:id': EDITORS,
+  'POST /admin/events': EDITORS,
+  'PATCH /admin/events/:id': EDITORS,
+  'POST /admin/events/:id/cancel': EDITORS,
+};
