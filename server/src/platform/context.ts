@@ -1,5 +1,5 @@
 import type { Clock } from './clock';
-import type { Db } from './database/connection';
+import type { Db, Tx } from './database/connection';
 import type { Live } from './live';
 import type { Log } from './log';
 import type { Mailer } from './mail/mailer';
@@ -16,3 +16,6 @@ export interface Context {
   live: Live;
   mailer: Mailer;
 }
+
+/** The context of a step that must commit, or roll back, with its caller. */
+export type InTransaction = Context & { db: Tx };

@@ -31,6 +31,8 @@ export interface Connection<S extends SocketEndpoint> {
     topic: string,
     listener: (message: Message) => void | Promise<void>,
   ): void;
+  /** Repeats a step, in turn with the messages, until the socket closes. */
+  every(intervalMs: number, step: () => unknown): void;
 }
 
 async function readGreeting(socket: WebSocket): Promise<string> {
@@ -81,6 +83,12 @@ export function socketRoute<S extends SocketEndpoint>(
           );
         };
 
+        const every = (intervalMs: number, step: () => unknown): void => {
+          if (socket.readyState !== socket.OPEN) return;
+          const timer = setInterval(() => inTurn(step), intervalMs);
+          socket.once('close', () => clearInterval(timer));
+        };
+
         const greeting = readGreeting(socket);
         const checkSession = async (): Promise<Caller> =>
           admit(
@@ -102,19 +110,19 @@ export function socketRoute<S extends SocketEndpoint>(
             params: params as Connection<S>['params'],
             send,
             follow,
+            every,
           });
           send(SOCKET_READY);
         });
 
         let answered = true;
-        const heartbeat = setInterval(() => {
+        socket.on('pong', () => (answered = true));
+        every(HEARTBEAT_MS, () => {
           if (!answered) return socket.terminate();
           answered = false;
           socket.ping();
-          inTurn(checkSession);
-        }, HEARTBEAT_MS);
-        socket.on('pong', () => (answered = true));
-        socket.once('close', () => clearInterval(heartbeat));
+          return checkSession();
+        });
       },
     );
 }
