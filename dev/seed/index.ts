@@ -4,6 +4,7 @@ import type { Context } from '@arengo/server/platform/context';
 import { sql } from 'drizzle-orm';
 import { rm } from 'node:fs/promises';
 import { seedEvents, type DemoEvents } from './events';
+import { seedMemberships } from './memberships';
 import { seedMovement } from './movement';
 import { seedNews } from './news';
 import { seedPeople, type DemoPeople } from './people';
@@ -16,6 +17,7 @@ export interface Demo {
 /** Run in this order, inside one transaction. */
 const SEEDERS: ((context: Context, demo: Demo) => Promise<void>)[] = [
   seedMovement,
+  seedMemberships,
   seedNews,
 ];
 

@@ -1,5 +1,8 @@
+import { membershipFees } from '@arengo/server/membership/tables';
 import { movement } from '@arengo/server/movement/tables';
 import type { Context } from '@arengo/server/platform/context';
+
+export const DEMO_FEE_CENTS = 2000;
 
 const PRIVACY_NOTICE = `Arengo, Via dei Mille 12, Torino, is responsible for the data that you give through this app.
 
@@ -20,4 +23,7 @@ export async function seedMovement({ db }: Pick<Context, 'db'>): Promise<void> {
     payment_instructions:
       'Pay at the desk of any local group, or by transfer with your name as the reference. Your card appears once we record the fee.',
   });
+  await db
+    .insert(membershipFees)
+    .values({ year: 2020, fee_cents: DEMO_FEE_CENTS });
 }

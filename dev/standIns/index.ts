@@ -1,8 +1,10 @@
 import { startMailStandIn } from './mail';
+import { startPaymentStandIn } from './payments';
 import type { StandInOptions } from './standIn';
 
 const STARTERS = {
   mail: startMailStandIn,
+  payments: startPaymentStandIn,
 };
 
 export type StandIns = {

@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."card_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "consents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -109,6 +110,11 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_end_after_start" CHECK ("events"."ends_at" > "events"."starts_at")
 );
 --> statement-breakpoint
+CREATE TABLE "membership_fees" (
+	"year" integer PRIMARY KEY NOT NULL,
+	"fee_cents" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -119,7 +125,8 @@ CREATE TABLE "memberships" (
 	"fee_cents" integer NOT NULL,
 	"paid_at" timestamp (3) with time zone,
 	CONSTRAINT "memberships_qr_token_unique" UNIQUE("qr_token"),
-	CONSTRAINT "memberships_user_id_year_unique" UNIQUE("user_id","year")
+	CONSTRAINT "memberships_user_id_year_unique" UNIQUE("user_id","year"),
+	CONSTRAINT "memberships_year_card_number_unique" UNIQUE("year","card_number")
 );
 --> statement-breakpoint
 CREATE TABLE "movement" (
@@ -311,6 +318,8 @@ CREATE INDEX "audit_entries_actor_id_index" ON "audit_entries" USING btree ("act
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "events_starts_at_id_index" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "memberships_card_number_index" ON "memberships" USING btree ("card_number");--> statement-breakpoint
+CREATE INDEX "memberships_year_status_card_number_index" ON "memberships" USING btree ("year","status","card_number");--> statement-breakpoint
 CREATE INDEX "news_posts_published_at_id_index" ON "news_posts" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "news_posts_category_published_at_id_index" ON "news_posts" USING btree ("category","published_at","id");--> statement-breakpoint
 CREATE INDEX "broadcast_ranges_due_at_index" ON "broadcast_ranges" USING btree ("due_at") WHERE "broadcast_ranges"."due_at" is not null;--> statement-breakpoint
@@ -329,6 +338,8 @@ CREATE UNIQUE INDEX "payments_one_open_per_ref" ON "payments" USING btree ("ref_
 CREATE INDEX "payments_ref_id_index" ON "payments" USING btree ("ref_id");--> statement-breakpoint
 CREATE INDEX "payments_user_id_created_at_index" ON "payments" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_created_at_id_index" ON "payments" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_status_created_at_id_index" ON "payments" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_refund_owed" ON "payments" USING btree ("created_at","id") WHERE "payments"."status" = 'succeeded' and "payments"."refund_reason" is not null;--> statement-breakpoint
 CREATE INDEX "payments_check_at_index" ON "payments" USING btree ("check_at") WHERE "payments"."check_at" is not null;--> statement-breakpoint
 CREATE INDEX "rate_limits_resets_at_index" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "seat_requests_user_id_index" ON "seat_requests" USING btree ("user_id");--> statement-breakpoint

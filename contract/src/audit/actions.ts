@@ -5,6 +5,7 @@ export const auditActionSchema = z.enum([
   'membership_revoked',
   'revocation_lifted',
   'fee_recorded',
+  'fee_set',
   'person_corrected',
   'person_deleted',
   'person_exported',

@@ -21,3 +21,19 @@ export const membershipSchema = z.object({
   expires_at: daySchema,
 });
 export type Membership = z.infer<typeof membershipSchema>;
+
+export const membershipYearSchema = z.int().min(2000).max(2199);
+
+export const feeSchema = z.object({
+  year: membershipYearSchema,
+  fee_cents: centsSchema.min(1),
+});
+export type Fee = z.infer<typeof feeSchema>;
+
+export const offerSchema = feeSchema.extend({ expires_at: daySchema });
+export type Offer = z.infer<typeof offerSchema>;
+
+/** As it is printed on the card: `0048 213`. */
+export function spacedCardNumber(cardNumber: string): string {
+  return cardNumber.replace(/\d{3}$/, ' $&');
+}

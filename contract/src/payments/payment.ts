@@ -31,6 +31,8 @@ export const paymentSchema = z.object({
   user_id: idSchema.nullable(),
   purpose: paymentPurposeSchema,
   ref_id: idSchema,
+  /** The event's title, or the membership's year. */
+  subject: z.string(),
   /** `desk` is a fee that an admin recorded. */
   provider: z.enum([...onlineProviderSchema.options, 'desk']),
   provider_ref: z.string(),

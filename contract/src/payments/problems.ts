@@ -6,6 +6,11 @@ export const paymentProblems = defineProblems({
     en: 'There is nothing left to pay for this.',
     it: 'Non c’è più nulla da pagare.',
   },
+  payment_processing: {
+    status: 409,
+    en: 'The bank is already processing this payment. Wait for its answer.',
+    it: 'La banca sta già elaborando questo pagamento. Attendi l’esito.',
+  },
   online_payments_off: {
     status: 409,
     en: 'Online payments are not set up.',

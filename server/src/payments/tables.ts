@@ -27,7 +27,6 @@ export const payments = pgTable(
     payer_tax_code: text(),
     purpose: text().$type<PaymentPurpose>().notNull(),
     ref_id: uuid().notNull(),
-    /** The event's title, or the membership's year. */
     subject: text().notNull(),
     provider: text().$type<Payment['provider']>().notNull(),
     provider_ref: text().notNull().default(''),
@@ -55,6 +54,12 @@ export const payments = pgTable(
     index().on(table.ref_id),
     index().on(table.user_id, table.created_at),
     index().on(table.created_at, table.id),
+    index().on(table.status, table.created_at, table.id),
+    index('payments_refund_owed')
+      .on(table.created_at, table.id)
+      .where(
+        sql`${table.status} = 'succeeded' and ${table.refund_reason} is not null`,
+      ),
     index()
       .on(table.check_at)
       .where(sql`${table.check_at} is not null`),

@@ -1,23 +1,34 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { InTransaction } from './purchase';
 import { payments } from './tables';
+
+// Both functions only mark rows as due. The sweep calls the gateway, after the commit.
+
+const paysForAnyOf = (refIds: string[]): SQL =>
+  sql`${payments.ref_id} = any(${sql.param(refIds)}::uuid[])`;
+
+export async function cancelOpenCheckouts(
+  { db, clock }: InTransaction,
+  refIds: string[],
+): Promise<void> {
+  await db
+    .update(payments)
+    .set({ expires_at: clock.now(), check_at: clock.now() })
+    .where(and(paysForAnyOf(refIds), eq(payments.status, 'created')));
+}
 
 /**
  * Cancels the open checkouts of these tickets or memberships, which the caller
  * has locked, and refunds what was paid. Returns those that get a refund.
  */
 export async function undoPayments(
-  { db, clock }: InTransaction,
+  context: InTransaction,
   refIds: string[],
 ): Promise<string[]> {
   if (refIds.length === 0) return [];
-  const now = clock.now();
-  const theirs = sql`${payments.ref_id} = any(${sql.param(refIds)}::uuid[])`;
-  await db
-    .update(payments)
-    .set({ expires_at: now, check_at: now })
-    .where(and(theirs, eq(payments.status, 'created')));
-  const owedBack = await db
+  await cancelOpenCheckouts(context, refIds);
+  const now = context.clock.now();
+  const owedBack = await context.db
     .update(payments)
     .set({
       refund_reason: 'cancelled',
@@ -26,7 +37,7 @@ export async function undoPayments(
     })
     .where(
       and(
-        theirs,
+        paysForAnyOf(refIds),
         eq(payments.status, 'succeeded'),
         isNull(payments.refund_reason),
       ),
