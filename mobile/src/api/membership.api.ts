@@ -1,0 +1,23 @@
+import {
+  getCard,
+  listOffers,
+  requestMembership,
+} from '@arengo/contract/membership';
+import { baseApi } from './baseApi';
+import { mutation, query } from './definitions';
+
+export const membershipApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    card: query(build, getCard, { offline: 'essential', provides: ['Card'] }),
+    offers: query(build, listOffers, {
+      offline: 'browsed',
+      provides: ['Card'],
+    }),
+    requestMembership: mutation(build, requestMembership, {
+      invalidates: ['Me', 'Card'],
+    }),
+  }),
+});
+
+export const { useCardQuery, useOffersQuery, useRequestMembershipMutation } =
+  membershipApi;
