@@ -1,7 +1,7 @@
 import { DAY, after } from '@arengo/contract/time';
+import { hashSecret } from '@arengo/server/accounts/hashing';
 import type { UserRow } from '@arengo/server/accounts/tables';
 import type { Context } from '@arengo/server/platform/context';
-import argon2 from 'argon2';
 import { TEST_LOGINS, TEST_PASSWORD } from '../logins';
 import { createPerson } from '../stack/createPerson';
 
@@ -45,7 +45,7 @@ export async function seedPeople(context: Context): Promise<DemoPeople> {
     );
   }
 
-  const password_hash = await argon2.hash(TEST_PASSWORD);
+  const password_hash = await hashSecret(TEST_PASSWORD);
   const logins = [];
   for (const [username, login] of Object.entries(TEST_LOGINS)) {
     logins.push([

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint, languageSchema, regionSchema } from '../core';
+import { citySchema, phoneSchema } from '../membership';
 import {
   currentPasswordSchema,
   nameSchema,
@@ -15,6 +16,15 @@ function choicesOf<Choice extends z.ZodType>(
   return z.array(choice).overwrite((chosen) => [...new Set(chosen)]);
 }
 
+/** A field left blank is erased. */
+function erasable(field: z.ZodString): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform((typed) => typed?.trim() || null)
+    .pipe(field.nullable());
+}
+
 export const getMe = defineEndpoint({
   method: 'GET',
   path: '/me',
@@ -26,6 +36,8 @@ export const profileSchema = z.object({
   first_name: nameSchema,
   last_name: nameSchema,
   username: usernameSchema,
+  city: erasable(citySchema),
+  phone: erasable(phoneSchema),
 });
 
 export const updateMe = defineEndpoint({

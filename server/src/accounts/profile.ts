@@ -1,17 +1,57 @@
 import { getMe, updateMe } from '@arengo/contract/accounts';
-import { eq, sql } from 'drizzle-orm';
+import { DrizzleQueryError, and, eq, ne, sql } from 'drizzle-orm';
+import { readMovement } from '../movement/readMovement';
+import type { Context } from '../platform/context';
 import { route } from '../platform/http/route';
 import { found } from '../platform/refusal';
-import { users } from './tables';
+import { usernameTaken } from './openAccount';
+import { consents, users } from './tables';
+
+const UNIQUE_VIOLATION = '23505';
 
 export const getMeRoute = route(getMe, async ({ db }, { caller }) =>
   found(await db.select().from(users).where(eq(users.id, caller.id))),
 );
 
-export const updateMeRoute = route(
-  updateMe,
-  async ({ db }, { caller, body: { notif_prefs = {}, ...fields } }) =>
-    found(
+async function setMarketingConsent(
+  context: Context,
+  userId: string,
+  granted: boolean,
+): Promise<void> {
+  const changed = await context.db
+    .update(users)
+    .set({ marketing_consent: granted })
+    .where(and(eq(users.id, userId), ne(users.marketing_consent, granted)))
+    .returning({ id: users.id });
+  if (changed.length === 0) return;
+  const { privacy_notice_version } = await readMovement(context);
+  await context.db.insert(consents).values({
+    user_id: userId,
+    kind: 'marketing',
+    granted,
+    notice_version: privacy_notice_version,
+    at: context.clock.now(),
+  });
+}
+
+function explainClash(thrown: unknown): never {
+  const clashed =
+    thrown instanceof DrizzleQueryError &&
+    (thrown.cause as { code?: string }).code === UNIQUE_VIOLATION;
+  throw clashed ? usernameTaken() : thrown;
+}
+
+export const updateMeRoute = route(updateMe, (context, { caller, body }) => {
+  const { notif_prefs = {}, marketing_consent, ...fields } = body;
+  return context.db.transaction(async (db) => {
+    if (marketing_consent !== undefined) {
+      await setMarketingConsent(
+        { ...context, db },
+        caller.id,
+        marketing_consent,
+      );
+    }
+    return found(
       await db
         .update(users)
         .set({
@@ -19,6 +59,8 @@ export const updateMeRoute = route(
           notif_prefs: sql`${users.notif_prefs} || ${JSON.stringify(notif_prefs)}::jsonb`,
         })
         .where(eq(users.id, caller.id))
-        .returning(),
-    ),
-);
+        .returning()
+        .catch(explainClash),
+    );
+  });
+});

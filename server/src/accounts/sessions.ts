@@ -5,7 +5,7 @@ import type { Db } from '../platform/database/connection';
 import { prepared } from '../platform/database/prepared';
 import { callerTopic, type Caller } from '../platform/http/access';
 import { newSecret, sha256 } from '../platform/tokens';
-import { sessions, users } from './tables';
+import { sessions, users, type UserRow } from './tables';
 
 export interface SessionKind {
   lifetimeMs: number;
@@ -41,6 +41,19 @@ export async function startSession(
     expires_at: after(now, lifetimeMs),
   });
   return token;
+}
+
+export interface NewSession {
+  token: string;
+  user: UserRow;
+}
+
+export async function signIn(
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  user: UserRow,
+  kind = APP_SESSION,
+): Promise<NewSession> {
+  return { token: await startSession(db, user.id, kind, clock.now()), user };
 }
 
 /** Ends the person's sessions, or those that match `which`, and their sockets with them. */

@@ -60,12 +60,24 @@ const settingsSchema = z.object({
   PUSH_GATEWAY_URL: webAddress.optional(),
   PUSH_GATEWAY_AUTHORIZATION: z.string().optional(),
   IOS_BUNDLE_ID: z.string().optional(),
+
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: z
+    .string()
+    .overwrite((pem) => pem.replaceAll('\\n', '\n'))
+    .startsWith('-----BEGIN PRIVATE KEY-----', {
+      error: 'must be the text of the .p8 file',
+    })
+    .optional(),
+  APPLE_URL: webAddress.default('https://appleid.apple.com'),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** Each setting on the left is of no use without those on the right. */
 const COMPANIONS: Partial<Record<keyof Settings, (keyof Settings)[]>> = {
   PAYMENT_GATEWAY_URL: ['PAYMENT_GATEWAY_KEY', 'PAYMENT_WEBHOOK_SECRET'],
+  APPLE_TEAM_ID: ['APPLE_KEY_ID', 'APPLE_PRIVATE_KEY', 'IOS_BUNDLE_ID'],
 };
 
 export class SettingsError extends Error {
