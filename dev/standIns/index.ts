@@ -1,8 +1,10 @@
+import { startAppleStandIn } from './apple';
 import { startMailStandIn } from './mail';
 import { startPaymentStandIn } from './payments';
 import type { StandInOptions } from './standIn';
 
 const STARTERS = {
+  apple: startAppleStandIn,
   mail: startMailStandIn,
   payments: startPaymentStandIn,
 };
