@@ -31,21 +31,19 @@ async function showSavedCopy({
 
   const copy = await offlineCache.read(queryCacheKey);
   if (!copy || entryNow() !== entry) return;
-  const upsert = baseApi.util.upsertQueryEntries(
-    // Endpoints are injected later, so the base API's type knows none by name.
-    [
-      {
-        endpointName: entry.endpointName,
-        arg: entry.originalArgs,
-        value: copy.data,
-      } as never,
-    ],
-    { keepRequestState: true },
-  ) as { type: string; meta?: object };
-  dispatch({
-    ...upsert,
-    meta: { ...upsert.meta, timestamp: copy.receivedAt, isSavedCopy: true },
-  });
+  dispatch(
+    baseApi.util.upsertQueryEntries(
+      // Endpoints are injected later, so the base API's type knows none by name.
+      [
+        {
+          endpointName: entry.endpointName,
+          arg: entry.originalArgs,
+          value: copy.data,
+        } as never,
+      ],
+      { keepRequestState: true },
+    ),
+  );
 }
 
 const baseQuery: BaseQuery = async ({ endpoint, request, options }, api) => {

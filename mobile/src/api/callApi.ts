@@ -41,16 +41,22 @@ export type CallApi = <E extends Endpoint>(
   options?: SendOptions,
 ) => Promise<ResultOf<E>>;
 
+/** A proxy whose server is down, or a Wi-Fi login page, may answer in its place. */
+function isFromServer(
+  { status, body }: HttpReply,
+  { wantsText }: HttpRequest,
+): boolean {
+  if (PROXY_FAILURES.includes(status))
+    return errorSchema.safeParse(body).success;
+  return status >= 400 || wantsText || typeof body === 'object';
+}
+
 /** Sends one request, and learns from it whether the server is there and what time it keeps. */
 function exchange(request: HttpRequest): AppThunk<Promise<HttpReply>> {
   return async (dispatch, getState, { http }) => {
     const reply = await http.send(request).catch(() => null);
     const { isOnline } = getState().connection;
-    if (
-      !reply ||
-      (PROXY_FAILURES.includes(reply.status) &&
-        !errorSchema.safeParse(reply.body).success)
-    ) {
+    if (!reply || !isFromServer(reply, request)) {
       if (isOnline && !request.signal?.aborted) dispatch(serverLost());
       throw unreachableError();
     }

@@ -59,12 +59,22 @@ async function shelve(
   await storage.write(PREFIX + key, { ...copy, data });
 }
 
-export const offlineCache = {
-  read: (key: string): Promise<SavedCopy | null | void> =>
-    inTurn(() => storage.read<SavedCopy>(PREFIX + key)),
+const arrivals = new WeakMap<object, number>();
 
-  save: (shelf: Shelf, key: string, copy: SavedCopy): Promise<void> =>
-    inTurn(() => shelve(shelf, key, copy)),
+export const offlineCache = {
+  async read(key: string): Promise<SavedCopy | null | void> {
+    const copy = await inTurn(() => storage.read<SavedCopy>(PREFIX + key));
+    if (copy) arrivals.set(Object(copy.data), copy.receivedAt);
+    return copy;
+  },
+
+  /** When data that passed through here came from the server. */
+  receivedAt: (data: unknown): number | undefined => arrivals.get(Object(data)),
+
+  save(shelf: Shelf, key: string, copy: SavedCopy): Promise<void> {
+    arrivals.set(Object(copy.data), copy.receivedAt);
+    return inTurn(() => shelve(shelf, key, copy));
+  },
 
   clear: (): Promise<void> =>
     inTurn(async () => storage.remove(...(await storage.keys(PREFIX)))),

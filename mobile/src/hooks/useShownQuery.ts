@@ -2,6 +2,7 @@ import { SECOND } from '@arengo/contract/time';
 import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent } from 'react';
 import { isApiError } from '../api/apiError';
+import { offlineCache } from '../api/offlineCache';
 import { FreshnessContext } from '../context/FreshnessContext';
 
 const FRESH_FOR = 10 * SECOND;
@@ -31,7 +32,7 @@ export function useShownQuery<Data>(
   const isGone = failure?.status === 403 || failure?.status === 404;
   const data = isGone ? undefined : query.currentData;
   const hasData = data !== undefined;
-  const receivedAt = query.fulfilledTimeStamp;
+  const receivedAt = query.fulfilledTimeStamp ?? offlineCache.receivedAt(data);
 
   useEffect(() => {
     if (!hasData) return;

@@ -1,0 +1,2 @@
+export const useFonts = () => [true, null];
+export const isLoaded = () => true;
