@@ -8,6 +8,7 @@ import { seedMemberships } from './memberships';
 import { seedMovement } from './movement';
 import { seedNews } from './news';
 import { seedPeople, type DemoPeople } from './people';
+import { seedTickets } from './tickets';
 
 export interface Demo {
   people: DemoPeople;
@@ -18,6 +19,7 @@ export interface Demo {
 const SEEDERS: ((context: Context, demo: Demo) => Promise<void>)[] = [
   seedMovement,
   seedMemberships,
+  seedTickets,
   seedNews,
 ];
 

@@ -4,6 +4,7 @@ import { candidaciesFeature } from './candidacies';
 import { communityFeature } from './community';
 import { documentsFeature } from './documents';
 import { doorFeature } from './door';
+import { eventNoticesFeature } from './eventNotices';
 import { eventsFeature } from './events';
 import { membershipFeature } from './membership';
 import { movementFeature } from './movement';
@@ -24,6 +25,7 @@ export const features: Feature[] = [
   communityFeature,
   documentsFeature,
   doorFeature,
+  eventNoticesFeature,
   eventsFeature,
   membershipFeature,
   movementFeature,

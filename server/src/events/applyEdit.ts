@@ -4,6 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../platform/context';
 import { Refusal, invalidField } from '../platform/refusal';
 import { checkNotCancelled, checkPrice, checkTimes } from './checkEvent';
+import { withDates } from './showEvent';
 import type { EventRow } from './tables';
 
 /** The event as the edit would leave it, or a refusal. Undefined if it is so already, as after a lost reply. */
@@ -12,12 +13,7 @@ export function applyEdit(
   event: EventRow,
   { version, ...edit }: ParsedInputOf<typeof updateEvent>['body'],
 ): EventRow | undefined {
-  const edited = {
-    ...event,
-    ...edit,
-    starts_at: new Date(edit.starts_at ?? event.starts_at),
-    ends_at: new Date(edit.ends_at ?? event.ends_at),
-  };
+  const edited = withDates({ ...event, ...edit });
   if (isDeepStrictEqual(edited, event)) return undefined;
 
   checkNotCancelled(event);

@@ -1,17 +1,27 @@
 import { getEventCalendar, placeOf } from '@arengo/contract/events';
-import ical, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
+import ical, {
+  ICalCalendarMethod,
+  ICalEventClass,
+  ICalEventStatus,
+  type ICalEventData,
+} from 'ical-generator';
 import { route } from '../platform/http/route';
 import { findEvent } from './findEvent';
 import type { EventRow } from './tables';
 
 /** The UID is the event's id and SEQUENCE its version, so a calendar replaces the entry that it has. */
-export function calendarEntry(event: EventRow): string {
+export function calendarEntry(
+  event: EventRow,
+  method = ICalCalendarMethod.PUBLISH,
+  people: Pick<ICalEventData, 'organizer' | 'attendees'> = {},
+): string {
   const cancelled = event.status === 'cancelled';
   return ical({
     prodId: '//Arengo//Events//EN',
-    method: ICalCalendarMethod.PUBLISH,
+    method,
     events: [
       {
+        ...people,
         id: event.id,
         sequence: event.version,
         start: event.starts_at,
@@ -19,6 +29,8 @@ export function calendarEntry(event: EventRow): string {
         summary: event.title,
         description: event.description,
         location: placeOf(event),
+        // Calendars are often shared with colleagues or family.
+        class: ICalEventClass.PRIVATE,
         status: cancelled
           ? ICalEventStatus.CANCELLED
           : ICalEventStatus.CONFIRMED,

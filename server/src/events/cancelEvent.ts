@@ -1,33 +1,43 @@
 import { cancelEvent, eventProblems } from '@arengo/contract/events';
 import { eq } from 'drizzle-orm';
+import { tellOfCancellation } from '../eventNotices/kinds/eventCancelled';
+import type { Context } from '../platform/context';
 import { route } from '../platform/http/route';
-import { Refusal, found } from '../platform/refusal';
+import { Refusal } from '../platform/refusal';
 import { releaseTickets } from '../tickets/releaseTickets';
+import { checkNotCancelled } from './checkEvent';
 import { lockEvent } from './findEvent';
 import { showEvent } from './showEvent';
-import { events } from './tables';
+import { events, type EventRow } from './tables';
 
-export const cancelEventRoute = route(
-  cancelEvent,
-  (context, { params, body }) =>
-    context.db.transaction(async (db) => {
-      const event = await lockEvent(db, params.id);
-      if (event.status === 'cancelled') return showEvent(event);
-      if (event.ends_at <= context.clock.now())
-        throw new Refusal(eventProblems.event_ended);
-      await releaseTickets({ ...context, db }, event.id, 'event_cancelled');
-      return showEvent(
-        found(
-          await db
-            .update(events)
-            .set({
-              status: 'cancelled',
-              cancel_reason: body.reason || null,
-              version: event.version + 1,
-            })
-            .where(eq(events.id, event.id))
-            .returning(),
-        ),
-      );
-    }),
+/** The event as cancelling would leave it, or a refusal. */
+export function applyCancellation(
+  { clock }: Context,
+  event: EventRow,
+  reason?: string,
+): EventRow {
+  checkNotCancelled(event);
+  if (event.ends_at <= clock.now())
+    throw new Refusal(eventProblems.event_ended);
+  return {
+    ...event,
+    status: 'cancelled',
+    cancel_reason: reason || null,
+    seats_taken: 0,
+    version: event.version + 1,
+  };
+}
+
+export const cancelEventRoute = route(cancelEvent, (outer, { params, body }) =>
+  outer.db.transaction(async (db) => {
+    const context = { ...outer, db };
+    const event = await lockEvent(db, params.id);
+    if (event.status === 'cancelled') return showEvent(event);
+
+    const cancelled = applyCancellation(context, event, body.reason);
+    const released = await releaseTickets(context, event.id, 'event_cancelled');
+    await db.update(events).set(cancelled).where(eq(events.id, event.id));
+    await tellOfCancellation(context, cancelled, released);
+    return showEvent(cancelled);
+  }),
 );

@@ -8,12 +8,12 @@ export async function findEvent(db: Db, id: string): Promise<EventRow> {
 }
 
 /** Bookings wait until the transaction ends. Rows that merely refer to the event, such as scans, don't. */
-export async function lockEvent(tx: Tx, id: string): Promise<EventRow> {
+export async function lockEvent(
+  tx: Tx,
+  id: string,
+  strength: 'no key update' | 'share' = 'no key update',
+): Promise<EventRow> {
   return found(
-    await tx
-      .select()
-      .from(events)
-      .where(eq(events.id, id))
-      .for('no key update'),
+    await tx.select().from(events).where(eq(events.id, id)).for(strength),
   );
 }

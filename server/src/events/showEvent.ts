@@ -3,7 +3,7 @@ import {
   type MovementEvent,
   type TimeAndPlace,
 } from '@arengo/contract/events';
-import { createFormatter } from '@arengo/contract/time';
+import { createFormatter, type Instant } from '@arengo/contract/time';
 import { getTableColumns } from 'drizzle-orm';
 import { events, type EventRow } from './tables';
 
@@ -12,6 +12,8 @@ const { description: _description, ...columns } = getTableColumns(events);
 /** An event without its long text, as it travels with each ticket. */
 export const eventOutline = columns;
 export type EventOutline = Omit<EventRow, 'description'>;
+
+type Times = 'starts_at' | 'ends_at';
 
 export function showEvent<Row extends EventOutline>(
   event: Row,
@@ -31,6 +33,16 @@ export function timeAndPlaceOf(
     ends_at: event.ends_at.toISOString(),
     venue: event.venue,
     city: event.city,
+  };
+}
+
+export function withDates<Fields extends Record<Times, Instant>>(
+  fields: Fields,
+): Omit<Fields, Times> & Record<Times, Date> {
+  return {
+    ...fields,
+    starts_at: new Date(fields.starts_at),
+    ends_at: new Date(fields.ends_at),
   };
 }
 

@@ -33,7 +33,7 @@ export const events = pgTable(
     starts_at: instant().notNull(),
     ends_at: instant().notNull(),
     capacity: integer(),
-    /** Always the number of live tickets. Lock the event before its tickets. */
+    /** Its live tickets, and used ones of accounts since deleted. Lock the event before its tickets. */
     seats_taken: integer().notNull().default(0),
     price_cents: integer().notNull().default(0),
     members_only: boolean().notNull().default(false),
@@ -43,6 +43,10 @@ export const events = pgTable(
       .default('published'),
     cancel_reason: text(),
     moved_from: jsonb().$type<TimeAndPlace>(),
+    /** Reminder times up to here have been dealt with. */
+    reminded_until: instant()
+      .notNull()
+      .default(sql`'epoch'`),
     version: integer().notNull().default(1),
   },
   (table) => [
@@ -56,3 +60,4 @@ export const events = pgTable(
   ],
 );
 export type EventRow = typeof events.$inferSelect;
+export type NewEvent = typeof events.$inferInsert & { id: string };

@@ -1,21 +1,27 @@
 import { updateEvent } from '@arengo/contract/events';
 import { eq } from 'drizzle-orm';
+import { offerFreeSeats } from '../eventNotices/kinds/seatAvailable';
+import { recordMove } from '../eventNotices/recordMove';
 import { route } from '../platform/http/route';
 import { lockAndExpireHolds } from '../tickets/expireHolds';
 import { applyEdit } from './applyEdit';
 import { hasMoved, showEvent, timeAndPlaceOf } from './showEvent';
 import { events } from './tables';
 
-export const updateEventRoute = route(
-  updateEvent,
-  (context, { params, body }) =>
-    context.db.transaction(async (db) => {
-      const event = await lockAndExpireHolds({ ...context, db }, params.id);
-      const edited = applyEdit(context, event, body);
-      if (!edited) return showEvent(event);
-      if (hasMoved(timeAndPlaceOf(event), timeAndPlaceOf(edited)))
-        edited.moved_from = timeAndPlaceOf(event);
-      await db.update(events).set(edited).where(eq(events.id, event.id));
-      return showEvent(edited);
-    }),
+export const updateEventRoute = route(updateEvent, (outer, { params, body }) =>
+  outer.db.transaction(async (db) => {
+    const context = { ...outer, db };
+    const event = await lockAndExpireHolds(context, params.id);
+    const edited = applyEdit(context, event, body);
+    if (!edited) return showEvent(event);
+
+    const saved = hasMoved(timeAndPlaceOf(event), timeAndPlaceOf(edited))
+      ? { ...edited, ...(await recordMove(context, event, edited)) }
+      : edited;
+    await db.update(events).set(saved).where(eq(events.id, event.id));
+    // More seats, or a later start, may have opened it to those who wait.
+    if (showEvent(saved).seats_left !== 0)
+      await offerFreeSeats(context, event.id);
+    return showEvent(saved);
+  }),
 );

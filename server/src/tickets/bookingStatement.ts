@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
+import { ticketBooked } from '../eventNotices/kinds/ticketBooked';
 import { eventOutline } from '../events/showEvent';
 import { events } from '../events/tables';
+import { insertNotices } from '../notifications/notify';
 import { prepared } from '../platform/database/prepared';
 import { tickets } from './tables';
 import { isLive, isUnpaid } from './ticketStates';
@@ -41,6 +43,17 @@ const STEPS = {
       case when price_cents > 0 then ${sql.placeholder('holdUntil')}::timestamptz end
     from seat
     returning *`,
+
+  confirmation: insertNotices(ticketBooked, {
+    from: sql`booked where status = 'valid'`,
+    userId: sql`user_id`,
+    subjectId: sql`id`,
+    sendAt: now,
+  }),
+
+  answered: sql`
+    delete from seat_requests
+    where event_id = ${eventId} and user_id = ${userId} and exists (table booked)`,
 
   // A statement doesn't see its own writes, so these two stand for the tables as it leaves them.
   events: sql`

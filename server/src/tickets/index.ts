@@ -3,7 +3,7 @@ import { bookTicketRoute } from './bookTicket';
 import { cancelTicketRoute } from './cancelTicket';
 import { expireHoldsSweep } from './expireHolds';
 import { getTicketRoute, listMyTicketsRoute } from './readTickets';
-import { seatRequestRoutes } from './requestSeat';
+import { forgetSeatRequestsSweep, seatRequestRoutes } from './requestSeat';
 import { setRemindersRoute } from './setReminders';
 
 export const ticketsFeature: Feature = {
@@ -15,5 +15,5 @@ export const ticketsFeature: Feature = {
     setRemindersRoute,
     ...seatRequestRoutes,
   ],
-  sweeps: [expireHoldsSweep],
+  sweeps: [expireHoldsSweep, forgetSeatRequestsSweep],
 };

@@ -2,9 +2,13 @@ import { bookingObstacle } from '@arengo/contract/events';
 import { paymentProblems } from '@arengo/contract/payments';
 import { ticketProblems } from '@arengo/contract/tickets';
 import { eq, ne } from 'drizzle-orm';
+import { notifyAboutTickets } from '../eventNotices/holderNotice';
+import { ticketBooked } from '../eventNotices/kinds/ticketBooked';
+import { tellOfRelease } from '../eventNotices/kinds/ticketReleased';
 import { showEvent } from '../events/showEvent';
 import { events } from '../events/tables';
-import type { InTransaction, Owed, Purchase } from '../payments/purchase';
+import type { Owed, Purchase } from '../payments/purchase';
+import type { InTransaction } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { isOverdue, lockAndExpireHolds } from './expireHolds';
 import type { Booking } from './readTickets';
@@ -35,7 +39,11 @@ async function secureSeat(
   const stillCounted = ticket.status === 'pending_payment';
   if (!ranOut(ticket, now)) return stillCounted;
 
-  const { member, booked } = await standingOf(context, ticket.user_id, event);
+  const { member, booked } = await standingOf(
+    context,
+    ticket.user_id,
+    event.id,
+  );
   const takenByOthers = event.seats_taken - (stillCounted ? 1 : 0);
   const without = showEvent({ ...event, seats_taken: takenByOthers });
   if ((booked && !stillCounted) || bookingObstacle(without, member, now))
@@ -51,7 +59,11 @@ async function issue(
   context: InTransaction,
   booking: Booking,
 ): Promise<boolean> {
-  if (!(await secureSeat(context, booking))) return false;
+  const { id } = booking.ticket;
+  if (!(await secureSeat(context, booking))) {
+    await tellOfRelease(context, [id], 'late_payment');
+    return false;
+  }
   await context.db
     .update(tickets)
     .set({
@@ -60,7 +72,8 @@ async function issue(
       hold_expires_at: null,
       release_cause: null,
     })
-    .where(eq(tickets.id, booking.ticket.id));
+    .where(eq(tickets.id, id));
+  await notifyAboutTickets(context, ticketBooked, eq(tickets.id, id));
   return true;
 }
 

@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import { events } from '../events/tables';
-import type { InTransaction } from '../payments/purchase';
+import type { InTransaction } from '../platform/context';
 import { releaseTickets } from './releaseTickets';
 import { tickets } from './tables';
 

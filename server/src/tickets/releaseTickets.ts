@@ -1,8 +1,10 @@
 import type { ReleaseCause } from '@arengo/contract/tickets';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { offerFreeSeats } from '../eventNotices/kinds/seatAvailable';
+import { tellOfRelease } from '../eventNotices/kinds/ticketReleased';
 import { events } from '../events/tables';
-import type { InTransaction } from '../payments/purchase';
 import { undoPayments } from '../payments/undoPayments';
+import type { InTransaction } from '../platform/context';
 import { tickets } from './tables';
 import { isLive } from './ticketStates';
 
@@ -31,5 +33,9 @@ export async function releaseTickets(
     context,
     released.filter((ticket) => ticket.price_cents > 0).map(({ id }) => id),
   );
-  return released.map(({ id }) => id);
+  const ids = released.map(({ id }) => id);
+  if (cause === 'hold_expired' || cause === 'membership_revoked')
+    await tellOfRelease(context, ids, cause);
+  if (cause !== 'event_cancelled') await offerFreeSeats(context, eventId);
+  return ids;
 }

@@ -9,4 +9,11 @@ export default {
   'POST /admin/events': EDITORS,
   'PATCH /admin/events/:id': EDITORS,
   'POST /admin/events/:id/cancel': EDITORS,
+  'POST /admin/events/:id/messages': EDITORS,
+  'POST /admin/events/preview': EDITORS,
+  'POST /admin/events/:id/preview': EDITORS,
+  'POST /admin/events/:id/cancel/preview': EDITORS,
+  'POST /admin/events/:id/messages/preview': EDITORS,
+  'GET /admin/events/:id/sendings': EDITORS,
+  'GET /admin/event-sendings/:id/unreached': EDITORS,
 };

@@ -1,0 +1,127 @@
+import {
+  changesBetween,
+  placeOf,
+  type Change,
+  type TimeAndPlace,
+} from '@arengo/contract/events';
+import { DAY, after } from '@arengo/contract/time';
+import { sql } from 'drizzle-orm';
+import { hasMoved, timeAndPlaceOf } from '../../events/showEvent';
+import type { Reader, Wording } from '../../notifications/kinds';
+import { eventMail, whenAndWhere } from '../eventMail';
+import { defineHolderNotice, isHeld, type Facts } from '../holderNotice';
+import { lastEnd, startsBy } from '../nearness';
+import { toldChanges } from '../tables';
+
+const TEXTS = {
+  en: {
+    time: 'New time',
+    place: 'New place',
+    both: 'New time and place',
+    stillValid: 'Your ticket is still valid.',
+    changed: (title: string) => `The organisers have changed “${title}”.`,
+    giveBack:
+      'If you can no longer come, cancel it in the app before the start.',
+  },
+  it: {
+    time: 'Nuovo orario',
+    place: 'Nuovo luogo',
+    both: 'Nuovo orario e nuovo luogo',
+    stillValid: 'Il tuo biglietto resta valido.',
+    changed: (title: string) =>
+      `Gli organizzatori hanno modificato «${title}».`,
+    giveBack: 'Se non puoi più venire, annullalo nell’app prima dell’inizio.',
+  },
+};
+
+/** Null until it is sent, since edits up to that moment count. */
+type Sent = Record<keyof Change, TimeAndPlace> | null;
+
+/** Within one day, the day is said once and only the hours are set side by side. */
+function splitDay(time: Change, day: string): Change & { lead: string } {
+  const lead =
+    time.was.startsWith(day) && time.now.startsWith(day) ? `${day}, ` : '';
+  return {
+    lead,
+    was: time.was.slice(lead.length),
+    now: time.now.slice(lead.length),
+  };
+}
+
+/** Its `data` names the old and new parts of the body, for the inbox to mark. */
+export function wordChange(
+  title: string,
+  was: TimeAndPlace,
+  now: TimeAndPlace,
+  { language, format }: Reader,
+): Wording & { data: Record<string, string> } {
+  const texts = TEXTS[language];
+  const { place, time: span } = changesBetween(was, now, format);
+  const time =
+    span && splitDay(span, format.instant(now.starts_at, 'weekdayDate'));
+  const when = time
+    ? `${time.lead}${time.was} → ${time.now}`
+    : format.instant(now.starts_at, 'weekdayDateTime');
+  const where = place ? `${place.was} → ${place.now}` : placeOf(now);
+  return {
+    title: time && place ? texts.both : texts[place ? 'place' : 'time'],
+    body: `${title}: ${when}. ${where}. ${texts.stillValid}`,
+    data: {
+      ...(time && { was_time: time.was, now_time: time.now }),
+      ...(place && { was_place: place.was, now_place: place.now }),
+    },
+  };
+}
+
+/** A later change of place doesn't outdate this one's new time, nor the other way round. */
+function isNews({ details, told, event, format }: Facts<Sent>): boolean {
+  const current = timeAndPlaceOf(event);
+  if (!details) return hasMoved(told, current);
+  const said = changesBetween(details.was, details.now, format);
+  const since = changesBetween(details.now, current, format);
+  return !(said.time && since.time) && !(said.place && since.place);
+}
+
+export const eventChanged = defineHolderNotice<Sent>({
+  name: 'event_changed',
+  repeats: 'once_sent',
+  applies: (facts) =>
+    isHeld(facts) && lastEnd(facts) > facts.now && isNews(facts),
+
+  message(facts) {
+    const { event, told, now } = facts;
+    const current = timeAndPlaceOf(event);
+    return {
+      ...wordChange(event.title, told, current, facts),
+      details: { was: told, now: current },
+      quietHours: startsBy([told, current], after(now, DAY))
+        ? 'ignore'
+        : 'wait',
+      staleAt: lastEnd(facts),
+    };
+  },
+
+  async onSent({ db }, sent) {
+    await db
+      .insert(toldChanges)
+      .values(
+        sent.map(({ ticket, event }) => ({
+          ticket_id: ticket.id,
+          plan: timeAndPlaceOf(event),
+        })),
+      )
+      .onConflictDoUpdate({
+        target: toldChanges.ticket_id,
+        set: { plan: sql`excluded.plan` },
+      });
+  },
+
+  mail(context, facts) {
+    const texts = TEXTS[facts.language];
+    return eventMail(context, facts, [
+      texts.changed(facts.event.title),
+      whenAndWhere(facts, facts.told, facts.details?.was),
+      `${texts.stillValid} ${texts.giveBack}`,
+    ]);
+  },
+});

@@ -1,0 +1,38 @@
+import type { Language } from '@arengo/contract/core';
+import { createFormatter } from '@arengo/contract/time';
+import type { Reader, Wording } from '../notifications/kinds';
+import type { Context } from '../platform/context';
+import { found } from '../platform/refusal';
+import { eventSendings } from './tables';
+
+type NewSending = Pick<
+  typeof eventSendings.$inferInsert,
+  'id' | 'event_id' | 'kind' | 'before_edits'
+> & { send_at?: Date };
+
+export function readerOf({ settings }: Context, language: Language): Reader {
+  return { language, format: createFormatter(language, settings.TIME_ZONE) };
+}
+
+/** Enters a sending in the editor's report, or rewords the one with this id. Returns the id. */
+export async function recordSending(
+  context: Context,
+  sending: NewSending,
+  word: (reader: Reader) => Wording,
+): Promise<string> {
+  const now = context.clock.now();
+  const content = {
+    send_at: sending.send_at ?? now,
+    wording: {
+      en: word(readerOf(context, 'en')),
+      it: word(readerOf(context, 'it')),
+    },
+  };
+  return found(
+    await context.db
+      .insert(eventSendings)
+      .values({ ...sending, ...content, created_at: now })
+      .onConflictDoUpdate({ target: eventSendings.id, set: content })
+      .returning({ id: eventSendings.id }),
+  ).id;
+}
