@@ -1,12 +1,14 @@
 import { startAppleStandIn } from './apple';
 import { startMailStandIn } from './mail';
 import { startPaymentStandIn } from './payments';
+import { startPushStandIn } from './push';
 import type { StandInOptions } from './standIn';
 
 const STARTERS = {
   apple: startAppleStandIn,
   mail: startMailStandIn,
   payments: startPaymentStandIn,
+  push: startPushStandIn,
 };
 
 export type StandIns = {

@@ -11,6 +11,8 @@ export const noticeSchema = z.object({
   body: z.string(),
   /** What the app needs to open or draw it, such as `event_id` and `ticket_id`. */
   data: z.record(z.string(), z.unknown()),
+  /** Whether its push waits for the morning. */
+  quiet_hours: z.enum(['wait', 'ignore']),
   created_at: instantSchema,
   read_at: instantSchema.nullable(),
 });

@@ -3,7 +3,7 @@ import type { DeliveryCounts } from '@arengo/contract/notifications';
 import { and, count, inArray, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Db } from '../platform/database/connection';
-import { inAudience, topicIsOn } from './broadcasts/audience';
+import { inAudience, topicIsOn } from './audience';
 import type { Audience } from './kinds';
 import type { PushState } from './push/pushState';
 import { broadcastRanges, broadcasts, notices } from './tables';

@@ -1,7 +1,12 @@
 import type { Topic } from '@arengo/contract/accounts';
 import type { Language, Region } from '@arengo/contract/core';
 import type { Notice } from '@arengo/contract/notifications';
-import type { Formatter } from '@arengo/contract/time';
+import {
+  DAY,
+  after,
+  createFormatter,
+  type Formatter,
+} from '@arengo/contract/time';
 import type { Context } from '../platform/context';
 import type { Mail } from '../platform/mail/mailer';
 
@@ -12,13 +17,25 @@ export interface Reader {
   format: Formatter;
 }
 
+export function readerOf({ settings }: Context, language: Language): Reader {
+  return { language, format: createFormatter(language, settings.TIME_ZONE) };
+}
+
 interface Handling {
   /** For the app. It travels in the push, so it holds nothing secret or long. */
   data?: Notice['data'];
   /** Whether the push waits for the morning, as it does if this is left out. */
-  quietHours?: 'wait' | 'ignore';
+  quietHours?: Notice['quiet_hours'];
   /** From here on no push or e-mail is tried. Left out, three days after sending. */
   staleAt?: Date;
+}
+
+export function handlingOf(given: Handling, sentAt: Date): Required<Handling> {
+  return {
+    data: given.data ?? {},
+    quietHours: given.quietHours ?? 'wait',
+    staleAt: given.staleAt ?? after(sentAt, 3 * DAY),
+  };
 }
 
 export interface Addressed<Details> extends Reader {

@@ -58,7 +58,10 @@ export const notices = pgTable(
     title: text().notNull().default(''),
     body: text().notNull().default(''),
     data: jsonb().$type<Notice['data']>().notNull().default({}),
-    quiet_hours: text().$type<'wait' | 'ignore'>().notNull().default('wait'),
+    quiet_hours: text()
+      .$type<Notice['quiet_hours']>()
+      .notNull()
+      .default('wait'),
     stale_at: instant(),
     read_at: instant(),
 
@@ -113,6 +116,10 @@ export const broadcasts = pgTable(
     sent_at: instant(),
     regions: text().array().$type<Region[]>(),
     members_of: integer(),
+    quiet_hours: text()
+      .$type<Notice['quiet_hours']>()
+      .notNull()
+      .default('wait'),
     wording: jsonb().$type<Localized<Wording>>(),
     data: jsonb().$type<Notice['data']>().notNull().default({}),
   },

@@ -1,0 +1,73 @@
+import type { Localized } from '@arengo/contract/core';
+import { inArray, lte, sql } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/database/prepared';
+import type { Sweep } from '../../platform/sweeps';
+import { handlingOf } from '../kinds';
+import type { Push } from '../push/payload';
+import { endOfClaim } from '../push/pushTo';
+import { broadcastRanges, broadcasts, type BroadcastRow } from '../tables';
+import { POLL_MS } from '../timing';
+import { readAnnouncement } from './announcement';
+import { pushRange } from './pushRange';
+
+// Few, so that the gateway's queue stays short and personal notices overtake.
+const RANGES_AT_ONCE = 4;
+
+const claimRanges = prepared((db) =>
+  db
+    .update(broadcastRanges)
+    .set({ due_at: sql`${sql.placeholder('until')}` })
+    .where(
+      sql`ctid = any(array(
+        select ctid from ${broadcastRanges}
+        where ${lte(broadcastRanges.due_at, sql.placeholder('now'))}
+        order by ${broadcastRanges.first_seq} limit ${RANGES_AT_ONCE} for update skip locked))`,
+    )
+    .returning()
+    .prepare('claim_broadcast_ranges'),
+);
+
+async function readPushes(
+  context: Context,
+  broadcast: BroadcastRow,
+): Promise<Localized<Push> | undefined> {
+  const announcement = await readAnnouncement(context, broadcast);
+  if (!announcement) return undefined;
+  const { data, staleAt } = handlingOf(announcement, broadcast.due_at);
+  const push = { ...broadcast, data, stale_at: staleAt };
+  const { en, it } = announcement.wording;
+  return { en: { ...push, ...en }, it: { ...push, ...it } };
+}
+
+export const pushBroadcasts: Sweep = {
+  name: 'push broadcasts',
+  everyMs: POLL_MS,
+  async run(context) {
+    const { db, clock } = context;
+    const now = clock.now();
+    const ranges = await claimRanges(db).execute({
+      now,
+      until: endOfClaim(now),
+    });
+    if (ranges.length === 0) return 0;
+    const underWay = await db
+      .select()
+      .from(broadcasts)
+      .where(
+        inArray(
+          broadcasts.id,
+          ranges.map((range) => range.broadcast_id),
+        ),
+      );
+    for (const broadcast of underWay) {
+      const pushes = await readPushes(context, broadcast);
+      await Promise.all(
+        ranges
+          .filter((range) => range.broadcast_id === broadcast.id)
+          .map((range) => pushRange(context, range, pushes)),
+      );
+    }
+    return ranges.length;
+  },
+};

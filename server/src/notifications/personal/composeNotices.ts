@@ -1,0 +1,142 @@
+import { MINUTE } from '@arengo/contract/time';
+import {
+  DrizzleQueryError,
+  and,
+  eq,
+  inArray,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { users } from '../../accounts/tables';
+import type { Context } from '../../platform/context';
+import { topicIsOn } from '../audience';
+import { announceNotices } from '../inbox/liveInbox';
+import { handlingOf, type NoticeKind } from '../kinds';
+import { notices } from '../tables';
+import { addressed, stageSweep, type Claimed } from './stage';
+
+const LOCK_NOT_AVAILABLE = '55P03';
+const isWaiting = sql`${notices.state} = 'waiting'`;
+
+async function compose(
+  context: Context,
+  kind: NoticeKind,
+  batch: SQL,
+): Promise<number> {
+  const { db, clock } = context;
+  const claimed = await db
+    .select({
+      notice: notices,
+      language: users.language,
+      wanted: topicIsOn(notices.topic),
+    })
+    .from(notices)
+    .innerJoin(users, eq(users.id, notices.user_id))
+    .where(batch);
+  const wanted = claimed.filter((row) => row.wanted);
+  const messages =
+    wanted.length > 0
+      ? await kind.compose(
+          context,
+          wanted.map((row) => addressed(context, row)),
+        )
+      : [];
+  const now = clock.now();
+
+  async function drop(
+    rows: Claimed[],
+    push: 'topic_off' | 'unneeded',
+  ): Promise<void> {
+    if (rows.length === 0) return;
+    await db
+      .update(notices)
+      .set({ state: 'dropped', push, send_at: now, key: kind.repeats && null })
+      .where(
+        inArray(
+          notices.id,
+          rows.map(({ notice }) => notice.id),
+        ),
+      );
+  }
+  await drop(
+    claimed.filter((row) => !row.wanted),
+    'topic_off',
+  );
+  await drop(
+    wanted.filter((_, index) => !messages[index]),
+    'unneeded',
+  );
+
+  const entries = wanted.flatMap(({ notice }, index) => {
+    const message = messages[index];
+    if (!message) return [];
+    const { title, body, details = notice.details } = message;
+    return {
+      id: notice.id,
+      userId: notice.user_id,
+      title,
+      body,
+      details,
+      ...handlingOf(message, now),
+    };
+  });
+  await db
+    .update(notices)
+    .set({
+      state: 'sent',
+      send_at: now,
+      title: sql`entry.title`,
+      body: sql`entry.body`,
+      details: sql`entry.details`,
+      data: sql`entry.data`,
+      quiet_hours: sql`entry."quietHours"`,
+      stale_at: sql`entry."staleAt"`,
+      push_due_at: now,
+      ...(kind.mail && { mail: 'pending', mail_due_at: now }),
+      ...(kind.repeats === 'once_sent' && { key: null }),
+    })
+    .from(
+      sql`json_to_recordset(${JSON.stringify(entries)}::json)
+        entry(id uuid, title text, body text, details jsonb, data jsonb, "quietHours" text, "staleAt" timestamptz)`,
+    )
+    .where(eq(notices.id, sql`entry.id`));
+  await announceNotices(
+    context,
+    entries.map(({ userId }) => userId),
+    { kind: kind.name, sentAt: now.toISOString() },
+  );
+  return claimed.length;
+}
+
+/** Turns due notices into inbox entries, whose pushes and e-mails then fall due. */
+export const composeNotices = stageSweep({
+  name: 'compose notices',
+  dueAt: notices.send_at,
+  where: isWaiting,
+  batchSize: 500,
+  async work(context, kind, batch) {
+    const { db, clock, log } = context;
+    try {
+      return await db.transaction(async (tx) => {
+        // A request may hold what the kind writes while it waits for these notices. The sender gives way.
+        await tx.execute(sql`set local lock_timeout = '200ms'`);
+        return compose({ ...context, db: tx }, kind, batch);
+      });
+    } catch (err) {
+      if (
+        err instanceof DrizzleQueryError &&
+        (err.cause as { code?: string }).code === LOCK_NOT_AVAILABLE
+      )
+        return 1;
+      log.error({ err, kind: kind.name }, 'composing failed');
+      // Scattered, so that one notice that can't be composed does not hold back its batch for good.
+      await db
+        .update(notices)
+        .set({
+          send_at: sql`${clock.now()}::timestamptz + (0.1 + random()) * ${MINUTE} * interval '1 ms'`,
+        })
+        .where(and(batch, isWaiting));
+      return 0;
+    }
+  },
+});

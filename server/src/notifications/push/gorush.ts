@@ -1,0 +1,150 @@
+import {
+  devicePlatformSchema,
+  type DevicePlatform,
+} from '@arengo/contract/notifications';
+import { SECOND } from '@arengo/contract/time';
+import { z } from 'zod';
+import type { Context } from '../../platform/context';
+import type { Settings } from '../../platform/settings';
+import { payloadFor, type Push } from './payload';
+
+export interface Device {
+  id: number;
+  platform: DevicePlatform;
+  token: string;
+}
+
+/** `refused` keeps the token: the cause may be a wrong setting of the gateway. */
+export type Fault = 'dead' | 'passing' | 'refused';
+
+interface Item {
+  payload: object;
+  devices: Device[];
+}
+
+export const GATEWAY_TIMEOUT_MS = 15 * SECOND;
+const ITEMS_PER_REQUEST = 100;
+const TOKENS_PER_ITEM = 500;
+
+const replySchema = z.object({
+  counts: z.int(),
+  logs: z.array(
+    z.object({ type: z.string(), token: z.string(), error: z.string() }),
+  ),
+});
+
+export function canPushTo(
+  settings: Settings,
+  platform: DevicePlatform,
+): boolean {
+  return Boolean(
+    settings.PUSH_GATEWAY_URL &&
+    (platform === 'android' || settings.IOS_BUNDLE_ID),
+  );
+}
+
+function faultOf(error: string): Fault {
+  if (/^Unregistered$|Requested entity was not found/.test(error))
+    return 'dead';
+  if (
+    /^(TooManyRequests|InternalServerError|ServiceUnavailable|Shutdown)$/.test(
+      error,
+    )
+  )
+    return 'passing';
+  // Apple's verdicts are single words. Other texts tell of trouble on the way there.
+  return /^\w+$|not a valid/.test(error) ? 'refused' : 'passing';
+}
+
+function inGroupsOf<Entry>(size: number, entries: Entry[]): Entry[][] {
+  return Array.from({ length: Math.ceil(entries.length / size) }, (_, group) =>
+    entries.slice(group * size, (group + 1) * size),
+  );
+}
+
+async function post(
+  settings: Settings,
+  items: Item[],
+): Promise<z.infer<typeof replySchema>> {
+  const authorization = settings.PUSH_GATEWAY_AUTHORIZATION;
+  const response = await fetch(`${settings.PUSH_GATEWAY_URL}/api/push`, {
+    method: 'POST',
+    headers: {
+      'content-type': 'application/json',
+      ...(authorization && { authorization }),
+    },
+    body: JSON.stringify({
+      notifications: items.map(({ payload, devices }) => ({
+        ...payload,
+        tokens: devices.map(({ token }) => token),
+      })),
+    }),
+    redirect: 'error',
+    signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
+  });
+  const reply = await response.text();
+  if (!response.ok)
+    throw new Error(`The push gateway answered ${response.status}.`);
+  return replySchema.parse(JSON.parse(reply));
+}
+
+async function request(
+  { settings, log }: Context,
+  items: Item[],
+): Promise<[Device, Fault][]> {
+  const devices = items.flatMap((item) => item.devices);
+  const reply = await post(settings, items).catch((err: unknown) =>
+    log.warn({ err }, 'push gateway failed'),
+  );
+  if (!reply) return devices.map((device) => [device, 'passing']);
+  if (reply.counts === 0) {
+    log.warn(
+      { platform: devices[0]?.platform },
+      'push gateway has this platform turned off',
+    );
+    return devices.map((device) => [device, 'refused']);
+  }
+
+  const failures = reply.logs.filter(({ type }) => type === 'failed-push');
+  if (failures.length === 0) return [];
+  const reasons = failures
+    .filter(({ error }) => faultOf(error) !== 'dead')
+    // An error may quote the address that was called, which ends in the token.
+    .map(({ error }) => error.replace(/https?:\S+/g, '[address]'));
+  if (reasons.length > 0)
+    log.warn(
+      { pushes: reasons.length, reasons: [...new Set(reasons)] },
+      'pushes failed',
+    );
+  const faults = new Map(
+    failures.map(({ token, error }) => [token, faultOf(error)]),
+  );
+  return devices.flatMap((device) => {
+    const fault = faults.get(device.token);
+    return fault ? [[device, fault]] : [];
+  });
+}
+
+/** Hands each push to the gateway for its devices, and gives those that it did not accept. */
+export async function handOver(
+  context: Context,
+  pushes: Map<Push, Device[]>,
+): Promise<Map<Device, Fault>> {
+  // One platform to a request, since only the reply's count shows that one is turned off.
+  const requests = devicePlatformSchema.options.flatMap((platform) => {
+    const items = [...pushes].flatMap(([push, all]) =>
+      inGroupsOf(
+        TOKENS_PER_ITEM,
+        all.filter((device) => device.platform === platform),
+      ).map((devices) => ({
+        payload: payloadFor(context, platform, push),
+        devices,
+      })),
+    );
+    return inGroupsOf(ITEMS_PER_REQUEST, items);
+  });
+  const faults = await Promise.all(
+    requests.map((items) => request(context, items)),
+  );
+  return new Map(faults.flat());
+}
