@@ -218,6 +218,7 @@ CREATE TABLE "broadcasts" (
 	"sent_at" timestamp (3) with time zone,
 	"regions" text[],
 	"members_of" integer,
+	"quiet_hours" text DEFAULT 'wait' NOT NULL,
 	"wording" jsonb,
 	"data" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	CONSTRAINT "broadcasts_subject_id_kind_unique" UNIQUE("subject_id","kind")

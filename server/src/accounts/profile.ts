@@ -1,6 +1,7 @@
 import { getMe, updateMe } from '@arengo/contract/accounts';
 import { DrizzleQueryError, and, eq, ne, sql } from 'drizzle-orm';
 import { readMovement } from '../movement/readMovement';
+import { rememberPreferences } from '../notifications/audience';
 import type { Context } from '../platform/context';
 import { route } from '../platform/http/route';
 import { found } from '../platform/refusal';
@@ -51,6 +52,8 @@ export const updateMeRoute = route(updateMe, (context, { caller, body }) => {
         marketing_consent,
       );
     }
+    if (body.notif_prefs || body.followed_regions !== undefined)
+      await rememberPreferences({ ...context, db }, caller.id);
     return found(
       await db
         .update(users)
