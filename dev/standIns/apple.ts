@@ -10,10 +10,9 @@ import {
   type JWTPayload,
 } from 'jose';
 import { randomUUID } from 'node:crypto';
-import type { StandIn, StandInOptions } from './standIn';
+import { BUNDLE_ID, type StandIn, type StandInOptions } from './standIn';
 
 const ISSUER = 'https://appleid.apple.com';
-const BUNDLE_ID = 'org.arengo.app';
 const TEAM_ID = 'STANDINTEAM';
 const CLIENT_KEY_ID = 'STANDINKEY';
 const SIGNING_KEY = { alg: 'RS256', kid: 'stand-in' };

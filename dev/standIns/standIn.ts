@@ -2,7 +2,7 @@ import type { Clock } from '@arengo/server/platform/clock';
 import type { Route } from '@arengo/server/platform/http/route';
 
 /** The iOS app that the stand-ins for Apple's services know. */
-export const BUNDLE_ID = 'test.arengo.app';
+export const BUNDLE_ID = 'org.arengo.app';
 
 export interface StandInOptions {
   /** The address that the stack listens on. Only what a phone must open follows it; the rest stays on loopback. */

@@ -13,7 +13,7 @@ import { checkNotCancelled } from '../../events/checkEvent';
 import { draftEvent } from '../../events/createEvent';
 import { findEvent } from '../../events/findEvent';
 import { hasMoved, timeAndPlaceOf } from '../../events/showEvent';
-import { topicIsOn } from '../../notifications/broadcasts/audience';
+import { topicIsOn } from '../../notifications/audience';
 import { countAudience } from '../../notifications/deliveries';
 import type { Db } from '../../platform/database/connection';
 import { route } from '../../platform/http/route';
