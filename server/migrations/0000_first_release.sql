@@ -170,6 +170,10 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_year_card_number_unique" UNIQUE("year","card_number")
 );
 --> statement-breakpoint
+CREATE TABLE "renewal_rounds" (
+	"day" date PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "movement" (
 	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"name" text NOT NULL,

@@ -1,7 +1,13 @@
 import { z } from 'zod';
-import { daySchema, defineEndpoint, pageSchema } from '../core';
+import {
+  daySchema,
+  defineEndpoint,
+  idParams,
+  pageSchema,
+  saying,
+} from '../core';
 import { citySchema, phoneSchema } from './contactDetails';
-import { taxCodeSchema } from './identity';
+import { identityFault, taxCodeSchema } from './identity';
 import {
   membershipSchema,
   membershipYearSchema,
@@ -23,6 +29,19 @@ export const memberDetailsSchema = z.object({
   phone: phoneSchema,
 });
 
+/** The same with the rules that depend on the day, for a form. */
+export function memberDetailsOn(today: string): typeof memberDetailsSchema {
+  return memberDetailsSchema.superRefine((details, check) => {
+    const fault = identityFault(details, today);
+    if (fault)
+      check.addIssue({
+        code: 'custom',
+        path: [fault.field],
+        ...saying(fault.text),
+      });
+  });
+}
+
 export const requestMembership = defineEndpoint({
   method: 'POST',
   path: '/me/memberships',
@@ -31,6 +50,14 @@ export const requestMembership = defineEndpoint({
     /** Left out, it is the first year on offer that the person does not hold. */
     year: membershipYearSchema.nullish(),
   }),
+  reply: membershipSchema,
+});
+
+export const getMembership = defineEndpoint({
+  method: 'GET',
+  path: '/me/memberships/:id',
+  summary: 'One of the person’s memberships, paid or not',
+  params: idParams,
   reply: membershipSchema,
 });
 

@@ -2,7 +2,7 @@ import type { Membership } from './membership';
 
 // `today` is always the day in the movement's zone, as `YYYY-MM-DD`.
 
-const yearOf = (day: string): number => Number(day.slice(0, 4));
+export const yearOf = (day: string): number => Number(day.slice(0, 4));
 
 export const firstDayOf = (year: number): string => `${year}-01-01`;
 export const lastDayOf = (year: number): string => `${year}-12-31`;

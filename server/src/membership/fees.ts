@@ -8,12 +8,12 @@ import {
   type Fee,
   type Offer,
 } from '@arengo/contract/membership';
-import { desc } from 'drizzle-orm';
+import { and, desc, eq, gte, sql } from 'drizzle-orm';
 import { recordAudit } from '../audit/recordAudit';
 import type { Context } from '../platform/context';
 import { route } from '../platform/http/route';
 import { Refusal } from '../platform/refusal';
-import { membershipFees } from './tables';
+import { membershipFees, memberships } from './tables';
 import { today } from './today';
 
 function feesLatestFirst({ db }: Context): Promise<Fee[]> {
@@ -54,6 +54,18 @@ export const setFeeRoute = route(setFee, (context, { caller, params, body }) =>
       .insert(membershipFees)
       .values(fee)
       .onConflictDoUpdate({ target: membershipFees.year, set: body });
+    // An unpaid membership must show what paying for it now would cost.
+    await db
+      .update(memberships)
+      .set({
+        fee_cents: sql`(select fee.fee_cents from ${membershipFees} fee where fee.year <= ${memberships.year} order by fee.year desc limit 1)`,
+      })
+      .where(
+        and(
+          gte(memberships.year, fee.year),
+          eq(memberships.status, 'pending_payment'),
+        ),
+      );
     await recordAudit(
       { ...context, db },
       { action: 'fee_set', actor_id: caller.id, details: fee },

@@ -1,7 +1,8 @@
 import type { Feature } from '../platform/feature';
 import { listFeesRoute, listOffersRoute, setFeeRoute } from './fees';
-import { getCardRoute } from './readCard';
+import { getCardRoute, getMembershipRoute } from './readCard';
 import { recordDeskFeeRoute } from './recordDeskFee';
+import { remindToRenew } from './remindToRenew';
 import { requestMembershipRoute } from './requestMembership';
 import { liftRevocationRoute, revokeMembershipRoute } from './revocation';
 
@@ -9,6 +10,7 @@ export const membershipFeature: Feature = {
   routes: [
     listOffersRoute,
     requestMembershipRoute,
+    getMembershipRoute,
     getCardRoute,
     listFeesRoute,
     setFeeRoute,
@@ -16,4 +18,5 @@ export const membershipFeature: Feature = {
     revokeMembershipRoute,
     liftRevocationRoute,
   ],
+  sweeps: [remindToRenew],
 };

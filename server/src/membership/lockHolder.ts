@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { users, type UserRow } from '../accounts/tables';
-import type { InTransaction } from '../payments/purchase';
+import type { InTransaction } from '../platform/context';
 import { found } from '../platform/refusal';
 import { memberships, type MembershipRow } from './tables';
 

@@ -1,13 +1,15 @@
 import {
   chooseCard,
   getCard,
+  getMembership,
   lastDayOf,
   standingOn,
   type Membership,
 } from '@arengo/contract/membership';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { prepared } from '../platform/database/prepared';
 import { route, type Sendable } from '../platform/http/route';
+import { found } from '../platform/refusal';
 import { memberships, type MembershipRow } from './tables';
 import { today } from './today';
 
@@ -43,3 +45,16 @@ export const getCardRoute = route(getCard, async (context, { caller }) => {
     ),
   };
 });
+
+export const getMembershipRoute = route(
+  getMembership,
+  async (context, { caller, params }) => {
+    const rows = await context.db
+      .select()
+      .from(memberships)
+      .where(
+        and(eq(memberships.id, params.id), eq(memberships.user_id, caller.id)),
+      );
+    return asMembership(found(rows), today(context));
+  },
+);

@@ -6,7 +6,7 @@ import {
 } from '@arengo/contract/membership';
 import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import type { InTransaction } from '../payments/purchase';
+import type { InTransaction } from '../platform/context';
 import { route } from '../platform/http/route';
 import { Refusal, found } from '../platform/refusal';
 import { newQrToken } from '../platform/tokens';

@@ -8,6 +8,7 @@ import { recordAudit } from '../audit/recordAudit';
 import { cancelOpenCheckouts } from '../payments/undoPayments';
 import { route } from '../platform/http/route';
 import { Refusal } from '../platform/refusal';
+import { releaseComingTickets } from '../tickets/releaseComingTickets';
 import { currentYear } from './isMember';
 import { lockHolder } from './lockHolder';
 import { memberships } from './tables';
@@ -41,6 +42,7 @@ export const revokeMembershipRoute = route(
         context,
         held.map(({ id }) => id),
       );
+      await releaseComingTickets(context, params.id, 'membership_revoked');
       await recordAudit(context, {
         action: 'membership_revoked',
         actor_id: caller.id,

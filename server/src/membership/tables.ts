@@ -1,5 +1,6 @@
 import type { MembershipStatus } from '@arengo/contract/membership';
 import {
+  date,
   index,
   integer,
   pgSequence,
@@ -42,4 +43,9 @@ export type MembershipRow = typeof memberships.$inferSelect;
 export const membershipFees = pgTable('membership_fees', {
   year: integer().primaryKey(),
   fee_cents: integer().notNull(),
+});
+
+/** The days whose renewal reminders have been queued. */
+export const renewalRounds = pgTable('renewal_rounds', {
+  day: date().primaryKey(),
 });

@@ -1,7 +1,4 @@
-import type { Context } from '../platform/context';
-import type { Tx } from '../platform/database/connection';
-
-export type InTransaction = Context & { db: Tx };
+import type { InTransaction } from '../platform/context';
 
 export interface Owed {
   amount_cents: number;

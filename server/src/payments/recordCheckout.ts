@@ -1,10 +1,10 @@
 import type { RefundReason } from '@arengo/contract/payments';
 import { DAY, after } from '@arengo/contract/time';
 import { and, eq, lte } from 'drizzle-orm';
-import type { Context } from '../platform/context';
+import type { Context, InTransaction } from '../platform/context';
 import { found } from '../platform/refusal';
 import type { Checkout } from './gateway';
-import type { InTransaction, Purchase } from './purchase';
+import type { Purchase } from './purchase';
 import { PURPOSES } from './purposes';
 import { mailReceipt } from './receipts';
 import { payments, type PaymentRow } from './tables';

@@ -7,13 +7,12 @@ import {
 import { HOUR, SECOND, after } from '@arengo/contract/time';
 import { and, eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import type { Context } from '../platform/context';
+import type { Context, InTransaction } from '../platform/context';
 import { route, type Call } from '../platform/http/route';
 import { spend, type RateLimit } from '../platform/rateLimit';
 import { Refusal, found } from '../platform/refusal';
 import { createCheckout } from './gateway';
 import { payerColumns } from './payer';
-import type { InTransaction } from './purchase';
 import { PURPOSES } from './purposes';
 import { findPayment } from './readPayments';
 import { recordCheckout } from './recordCheckout';

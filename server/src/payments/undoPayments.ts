@@ -1,5 +1,5 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import type { InTransaction } from './purchase';
+import type { InTransaction } from '../platform/context';
 import { payments } from './tables';
 
 // Both functions only mark rows as due. The sweep calls the gateway, after the commit.

@@ -1,6 +1,7 @@
 export default {
   'GET /membership/offers': 'open',
   'POST /me/memberships': 'signed_in',
+  'GET /me/memberships/:id': 'signed_in',
   'GET /me/card': 'signed_in',
   'GET /admin/fees': ['admin'],
   'PUT /admin/fees/:year': ['admin'],

@@ -88,6 +88,8 @@ test('money that arrives for a year that has ended goes back', async () => {
 test('a fee carries forward until a new one is set', async () => {
   await stack.moveClock('2030-11-05T10:00:00Z');
   const admin = await stack.person({ roles: ['admin'] });
+  const person = await stack.person();
+  const unpaid = await ok(ask(person, 2031));
   await ok(admin.put('/admin/fees/2031', { fee_cents: 3000 }));
   await ok(admin.put('/admin/fees/2031', { fee_cents: 2500 }));
   expect((await offers()).map((offer) => offer.fee_cents)).toEqual([
@@ -97,6 +99,9 @@ test('a fee carries forward until a new one is set', async () => {
     { year: 2031, fee_cents: 2500 },
     { year: 2020, fee_cents: 2000 },
   ]);
+  const path = `/me/memberships/${unpaid.id}`;
+  expect((await ok(person.get(path))).fee_cents).toBe(2500);
+  expect((await admin.get(path)).status).toBe(404);
 
   await stack.moveClock('2033-03-01T10:00:00Z');
   expect(await join(stack, await stack.person())).toMatchObject({
