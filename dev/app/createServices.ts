@@ -3,11 +3,16 @@ import type {
   Services,
   ServicesFactory,
 } from '../../mobile/src/services/Services';
+import { localPayments } from './localPayments';
 
 type StandIn = (...needs: Parameters<ServicesFactory>) => Partial<Services>;
 
 /** By the names that ARENGO_STAND_INS takes. */
-const STAND_INS: Record<string, StandIn> = {};
+const STAND_INS: Record<string, StandIn> = {
+  'payments-succeed': () => ({ payments: localPayments('succeeded') }),
+  'payments-decline': () => ({ payments: localPayments('failed') }),
+  'payments-pending': () => ({ payments: localPayments('created') }),
+};
 
 function standInNamed(name: string): StandIn {
   const standIn = STAND_INS[name.trim()];

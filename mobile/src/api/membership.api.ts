@@ -1,14 +1,16 @@
 import {
   getCard,
+  getMembership,
   listOffers,
   requestMembership,
 } from '@arengo/contract/membership';
 import { baseApi } from './baseApi';
 import { mutation, query } from './definitions';
 
-export const membershipApi = baseApi.injectEndpoints({
+const membershipApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     card: query(build, getCard, { offline: 'essential', provides: ['Card'] }),
+    membership: query(build, getMembership, { provides: ['Card'] }),
     offers: query(build, listOffers, {
       offline: 'browsed',
       provides: ['Card'],
@@ -19,5 +21,9 @@ export const membershipApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useCardQuery, useOffersQuery, useRequestMembershipMutation } =
-  membershipApi;
+export const {
+  useCardQuery,
+  useMembershipQuery,
+  useOffersQuery,
+  useRequestMembershipMutation,
+} = membershipApi;

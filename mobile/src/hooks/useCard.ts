@@ -2,6 +2,7 @@ import type { ReplyOf } from '@arengo/contract/core';
 import {
   chooseCard,
   standingOn,
+  yearsOnOffer,
   type getCard,
   type Membership,
   type Standing,
@@ -11,11 +12,15 @@ import { useUser } from './useSession';
 import type { ShownQuery } from './useShownQuery';
 import { useToday } from './useToday';
 
+export type HeldCard = Membership & { standing: Standing };
+
 export interface CardState {
   query: ShownQuery<ReplyOf<typeof getCard>>;
-  card?: Membership & { standing: Standing };
+  card?: HeldCard;
   /** The years that are paid and have not been revoked. */
   paidYears: number[];
+  /** The years that the person could pay for today. */
+  yearsToBuy: number[];
   /** Holds a card that covers today. */
   isMember: boolean;
 }
@@ -28,12 +33,17 @@ export function useCard(): CardState {
   const held = [saved, renewal].filter((membership) => !!membership);
   const chosen = chooseCard(held, today);
   const card = chosen && { ...chosen, standing: standingOn(chosen, today) };
+  const paidYears = held
+    .filter(({ status }) => status === 'active')
+    .map(({ year }) => year);
   return {
     query,
     card,
-    paidYears: held
-      .filter(({ status }) => status === 'active')
-      .map(({ year }) => year),
+    paidYears,
+    yearsToBuy:
+      card?.standing === 'revoked'
+        ? []
+        : yearsOnOffer(today).filter((year) => !paidYears.includes(year)),
     isMember: card?.standing === 'active',
   };
 }

@@ -1,10 +1,12 @@
 import type { CallApi } from '../api/callApi';
 import type { HttpTransport } from './HttpTransport';
+import type { PaymentService } from './PaymentService';
 import type { RealtimeService } from './RealtimeService';
 
 /** Everything through which the app reaches the outside. */
 export interface Services {
   http: HttpTransport;
+  payments: PaymentService;
   realtime: RealtimeService;
 }
 
