@@ -111,6 +111,33 @@ CREATE TABLE "audit_entries" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "holder_changes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"changed_in" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "removed_tickets" (
+	"ticket_id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"changed_in" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "scans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"ticket_id" uuid,
+	"card_holder_id" uuid,
+	"method" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"result" text NOT NULL,
+	"shown" text,
+	"scanned_at" timestamp (3) with time zone NOT NULL,
+	"scanned_by" uuid,
+	"earlier_at" timestamp (3) with time zone,
+	"earlier_by" uuid,
+	"undone_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "event_sendings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -338,6 +365,11 @@ ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_registration_id_registra
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holder_changes" ADD CONSTRAINT "holder_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_card_holder_id_users_id_fk" FOREIGN KEY ("card_holder_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_scanned_by_users_id_fk" FOREIGN KEY ("scanned_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_earlier_by_users_id_fk" FOREIGN KEY ("earlier_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_sendings" ADD CONSTRAINT "event_sendings_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "told_changes" ADD CONSTRAINT "told_changes_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -368,6 +400,13 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_actor_id_index" ON "audit_entries" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "holder_changes_changed_in_index" ON "holder_changes" USING btree ("changed_in");--> statement-breakpoint
+CREATE INDEX "removed_tickets_event_id_changed_in_index" ON "removed_tickets" USING btree ("event_id","changed_in");--> statement-breakpoint
+CREATE INDEX "scans_conflicts" ON "scans" USING btree ("event_id","scanned_at","id") WHERE shown in ('admitted', 'unverified') and result <> 'admitted' and undone_at is null;--> statement-breakpoint
+CREATE INDEX "scans_ticket_id_index" ON "scans" USING btree ("ticket_id");--> statement-breakpoint
+CREATE INDEX "scans_scanned_by_index" ON "scans" USING btree ("scanned_by");--> statement-breakpoint
+CREATE INDEX "scans_card_holder_id_index" ON "scans" USING btree ("card_holder_id") WHERE card_holder_id is not null;--> statement-breakpoint
+CREATE INDEX "scans_earlier_by_index" ON "scans" USING btree ("earlier_by") WHERE earlier_by is not null;--> statement-breakpoint
 CREATE INDEX "event_sendings_event_id_created_at_id_index" ON "event_sendings" USING btree ("event_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "events_starts_at_id_index" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint

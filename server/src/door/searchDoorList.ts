@@ -1,0 +1,30 @@
+import { MOST_NAME_MATCHES, searchDoorList } from '@arengo/contract/door';
+import { and, eq, sql } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { route } from '../platform/http/route';
+import { tickets } from '../tickets/tables';
+import { openDoorList, readDoorEntries } from './doorEntries';
+import { nameMatches } from './nameMatches';
+import { FULL_NAME } from './names';
+
+const NAME_AND_REFERENCE = sql`${FULL_NAME} || '#' || right(${tickets.id}::text, 6)`;
+
+export const searchDoorListRoute = route(
+  searchDoorList,
+  async (context, { params, body }) => {
+    const { db } = context;
+    const { event } = await openDoorList(context, params.id);
+    const matching = db
+      .select({ id: tickets.id })
+      .from(tickets)
+      .innerJoin(users, eq(users.id, tickets.user_id))
+      .where(
+        and(
+          eq(tickets.event_id, event.id),
+          nameMatches(NAME_AND_REFERENCE, body.text),
+        ),
+      )
+      .limit(MOST_NAME_MATCHES);
+    return { matches: await readDoorEntries(db, matching) };
+  },
+);
