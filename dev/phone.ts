@@ -22,14 +22,12 @@ console.log(
   `On a phone in the same network, scan the code below with Expo Go, or open ${PUBLIC_URL}/app/\n`,
 );
 
-spawn('npx expo start --lan', {
+spawn('npm start -- --lan', {
   cwd: path.join(ROOT, 'mobile'),
   shell: true,
   stdio: 'inherit',
   env: {
     ...process.env,
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
     EXPO_PUBLIC_API_URL: PUBLIC_URL,
     REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
   },

@@ -5,6 +5,7 @@ import { readSettings } from '@arengo/server/platform/settings';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { DestinationStream } from 'pino';
+import { pageRoutes } from '../page/pageRoutes';
 import { eraseEverything, seedIfEmpty } from '../seed';
 import { startStandIns, type StandIns } from '../standIns';
 import { createMovableClock, type MovableClock } from './clock';
@@ -86,6 +87,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   }
 
   addDevRoutes(server, [
+    pageRoutes,
     ...stackRoutes(server, clock, reset),
     ...everyStandIn.flatMap((standIn) => standIn.routes),
   ]);

@@ -27,7 +27,10 @@ const listMail = defineEndpoint({
   path: '/dev/mail',
   summary: 'What the SMTP stand-in received, oldest first',
   access: 'open',
-  query: z.object({ to: z.string().trim().toLowerCase().optional() }),
+  query: z.object({
+    to: z.string().trim().toLowerCase().optional(),
+    latest: z.coerce.number().int().positive().optional(),
+  }),
   reply: z.object({ items: z.array(receivedMailSchema) }),
 });
 
@@ -87,7 +90,9 @@ export async function startMailStandIn({
     },
     routes: [
       route(listMail, async (_context, { query }) => ({
-        items: received.filter(({ to }) => !query.to || to === query.to),
+        items: received
+          .filter(({ to }) => !query.to || to === query.to)
+          .slice(-(query.latest ?? Infinity)),
       })),
     ],
     reset: () => void received.splice(0),
