@@ -43,7 +43,7 @@ export function problemError(problem: Problem): ApiError {
   };
 }
 
-function describeWait(seconds: number): string {
+export function describeWait(seconds: number): string {
   const minutes = Math.ceil(seconds / 60);
   if (seconds < 60) return i18n.t('common.wait.seconds', { count: seconds });
   if (minutes < 120) return i18n.t('common.wait.minutes', { count: minutes });

@@ -4,7 +4,10 @@ import { query } from './definitions';
 
 export const movementApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    movement: query(build, getMovement, { offline: 'essential' }),
+    movement: query(build, getMovement, {
+      offline: 'essential',
+      provides: ['Movement'],
+    }),
   }),
 });
 

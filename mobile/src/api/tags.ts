@@ -6,6 +6,7 @@ export const TAGS = [
   'Door',
   'Event',
   'Me',
+  'Movement',
   'Notification',
   'Payment',
   'Report',

@@ -1,3 +1,4 @@
+import { accountsListeners } from './accounts.listeners';
 import { languageListeners } from './language.listeners';
 import { offlineListeners } from './offline.listeners';
 import { sessionListeners } from './session.listeners';
@@ -5,6 +6,7 @@ import type { Listen } from './store';
 
 export const LISTENERS: ((listen: Listen) => void)[] = [
   sessionListeners,
+  accountsListeners,
   offlineListeners,
   languageListeners,
 ];

@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { Context } from '../platform/context';
-import type { Tx } from '../platform/database/connection';
+import type { Context, InTransaction } from '../platform/context';
 import { spend } from '../platform/rateLimit';
 import { found } from '../platform/refusal';
 import { findUser } from './findUser';
@@ -30,7 +29,7 @@ export function redeemCodeForAddress<Result>(
   context: Context,
   purpose: CodePurpose,
   { email, code }: { email: string; code: string },
-  act: (context: Context & { db: Tx }, owner: UserRow) => Promise<Result>,
+  act: (context: InTransaction, owner: UserRow) => Promise<Result>,
 ): Promise<Result> {
   return redeemCode(
     context,

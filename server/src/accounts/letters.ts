@@ -115,7 +115,7 @@ export const alreadyRegisteredLetter: Wording = {
     heading: 'Hai già un account',
     blocks: [
       'Qualcuno ha provato a registrarsi con questo indirizzo. Il tuo account non è cambiato e non ne abbiamo rivelato l’esistenza.',
-      'Se eri tu, torna indietro e accedi. “Ricevi un codice via email” funziona anche senza password.',
+      'Se eri tu, torna indietro e accedi. “Codice via email” funziona anche senza password.',
     ],
     footnote: NOT_YOU.it,
   },

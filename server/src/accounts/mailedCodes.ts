@@ -2,8 +2,7 @@ import { accountProblems } from '@arengo/contract/accounts';
 import { after } from '@arengo/contract/time';
 import { and, eq, gt } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import type { Context } from '../platform/context';
-import type { Tx } from '../platform/database/connection';
+import type { Context, InTransaction } from '../platform/context';
 import { Refusal, found } from '../platform/refusal';
 import { sha256 } from '../platform/tokens';
 import { judgeGuess, type GuessLimit } from './lockout';
@@ -29,7 +28,7 @@ const slotOf = ({ purpose, about }: CodeSubject): string =>
 
 /** Voids the subject's last code and queues the mail of a new one, whose id it returns. */
 export async function requestCode(
-  { db, clock, queue }: Context & { db: Tx },
+  { db, clock, queue }: InTransaction,
   subject: CodeSubject,
   owner: Partial<Pick<MailedCodeRow, 'user_id' | 'registration_id'>>,
 ): Promise<string> {
@@ -57,7 +56,7 @@ export async function requestCode(
 export async function redeemCode<Result>(
   context: Context,
   { who, typed, ...subject }: CodeSubject & { who: string; typed: string },
-  act: (context: Context & { db: Tx }) => Promise<Result>,
+  act: (context: InTransaction) => Promise<Result>,
 ): Promise<Result> {
   const live = await context.db
     .select()

@@ -1,7 +1,6 @@
 import { accountProblems } from '@arengo/contract/accounts';
 import { readMovement } from '../movement/readMovement';
-import type { Context } from '../platform/context';
-import type { Tx } from '../platform/database/connection';
+import type { Context, InTransaction } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { findUser } from './findUser';
 import { consents, users, type UserRow } from './tables';
@@ -37,7 +36,7 @@ type Newcomer = Pick<
 > & { notice_version: number };
 
 export async function openAccount(
-  { db, clock }: Context & { db: Tx },
+  { db, clock }: InTransaction,
   { notice_version, ...newcomer }: Newcomer,
 ): Promise<UserRow> {
   const [user] = await db

@@ -1,7 +1,6 @@
 import { accountProblems } from '@arengo/contract/accounts';
 import { and, eq, ne } from 'drizzle-orm';
-import type { Context } from '../platform/context';
-import type { Tx } from '../platform/database/connection';
+import type { Context, InTransaction } from '../platform/context';
 import type { Job } from '../platform/queue';
 import { Refusal, found } from '../platform/refusal';
 import { findUser } from './findUser';
@@ -21,7 +20,7 @@ const PASSWORD_GUESSES: GuessLimit = {
 export async function withCredentials<Result>(
   context: Context,
   { login, password }: { login: string; password: string },
-  act: (context: Context & { db: Tx }, owner: UserRow) => Promise<Result>,
+  act: (context: InTransaction, owner: UserRow) => Promise<Result>,
 ): Promise<Result> {
   const by = login.includes('@') ? 'email' : 'username';
   const hash = (await findUser(context.db, by, login))?.password_hash;
@@ -53,7 +52,7 @@ export const mailPasswordChangedJob: Job<{ userId: string }> = {
 
 /** Also ends whatever the old password opened, except for the session to keep. */
 export async function replacePassword(
-  context: Context & { db: Tx },
+  context: InTransaction,
   userId: string,
   password_hash: string,
   keptSessionId?: string,

@@ -4,8 +4,7 @@ import {
   verifyEmail,
 } from '@arengo/contract/accounts';
 import { and, eq, gt } from 'drizzle-orm';
-import type { Context } from '../platform/context';
-import type { Tx } from '../platform/database/connection';
+import type { Context, InTransaction } from '../platform/context';
 import { spend } from '../platform/rateLimit';
 import { Refusal } from '../platform/refusal';
 import { redeemCode, requestCode } from './mailedCodes';
@@ -30,7 +29,7 @@ async function openRegistration(
 
 /** The code belongs to one form, so it can't confirm a password that a stranger typed for the same address. */
 export async function requestVerificationCode(
-  context: Context & { db: Tx },
+  context: InTransaction,
   registration_id: string,
 ): Promise<void> {
   await requestCode(

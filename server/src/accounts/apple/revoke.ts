@@ -1,7 +1,6 @@
 import { MINUTE } from '@arengo/contract/time';
 import { eq, lte } from 'drizzle-orm';
-import type { Context } from '../../platform/context';
-import type { Tx } from '../../platform/database/connection';
+import type { InTransaction } from '../../platform/context';
 import type { Job } from '../../platform/queue';
 import type { Sweep } from '../../platform/sweeps';
 import { revokeToken } from './client';
@@ -26,7 +25,7 @@ export const revokeAppleTokenJob: Job<{ revocationId: string }> = {
 };
 
 async function queueRevocations(
-  { db, queue }: Context & { db: Tx },
+  { db, queue }: InTransaction,
   tokens: { refresh_token: string }[],
 ): Promise<void> {
   if (tokens.length === 0) return;
@@ -39,7 +38,7 @@ async function queueRevocations(
 
 /** Call it in the transaction that deletes the account, before the person's row goes. */
 export async function unlinkApple(
-  context: Context & { db: Tx },
+  context: InTransaction,
   userId: string,
 ): Promise<void> {
   const tokens = await context.db

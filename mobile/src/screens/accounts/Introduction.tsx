@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components';
+import { spacing } from '../../constants';
+
+interface Props {
+  heading: string;
+  lead: string;
+}
+
+/** Kept short, so that the first field stays in view above a small phone's keyboard. */
+export function Introduction({ heading, lead }: Props): ReactElement {
+  return (
+    <View style={styles.introduction}>
+      <Text role="heading" variant="title" color="primary">
+        {heading}
+      </Text>
+      <Text color="textSoft">{lead}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.sm, paddingVertical: spacing.sm },
+});
