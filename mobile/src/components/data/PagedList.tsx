@@ -13,7 +13,7 @@ import { ErrorState } from '../feedback/ErrorState';
 import { Skeleton } from '../feedback/Skeleton';
 import { usePullToRefresh } from '../frame/usePullToRefresh';
 
-interface PagedQuery<Item> extends ShownQuery<{ pages: Page<Item>[] }> {
+export interface PagedQuery<Item> extends ShownQuery<{ pages: Page<Item>[] }> {
   hasNextPage: boolean;
   fetchNextPage(): unknown;
   refetch(options?: { refetchCachedPages: boolean }): unknown;

@@ -1,3 +1,191 @@
 import type { events as english } from '../en/events';
 
-export const events: typeof english = {};
+export const events: typeof english = {
+  event: 'Evento',
+  upcoming: 'In programma',
+  about: 'Descrizione',
+  price: 'Prezzo',
+  free: 'Gratis',
+  book: 'Prenota',
+  showTicket: 'Apri il biglietto',
+  otherEvents: 'Vedi altri eventi',
+  addToCalendar: 'Aggiungi al calendario',
+  fromUntil: 'Dalle {{start}} fino a {{end}}',
+  started: 'L’evento è iniziato e le prenotazioni sono chiuse',
+  ended: 'L’evento si è concluso',
+  types: {
+    congress: 'Congresso',
+    rally: 'Comizio',
+    local_meeting: 'Incontro locale',
+    demonstration: 'Manifestazione',
+    initiative: 'Iniziativa',
+  },
+  filters: {
+    type: 'Tipo',
+    region: 'Regione',
+    allTypes: 'Ogni tipo',
+    allRegions: 'Ogni regione',
+  },
+  periods: {
+    today: 'Oggi',
+    thisWeek: 'Questa settimana',
+    thisMonth: 'Nel resto di {{month}}',
+    thisYear: '{{month}}',
+    later: '{{monthYear}}',
+  },
+  noEvents: {
+    title: 'Ancora niente in programma',
+    message: 'Qui troverai incontri, comizi e congressi.',
+    action: 'Controlla di nuovo',
+  },
+  noMatch: {
+    title: 'Nessun evento trovato',
+    message: 'Prova con un altro tipo o un’altra regione.',
+    action: 'Mostra tutti gli eventi',
+  },
+  badges: {
+    booked: 'Prenotato',
+    members: 'Per gli iscritti',
+    full: 'Esaurito',
+    changed: 'Modificato',
+    cancelled: 'Annullato',
+    started: 'Iniziato',
+    seatsLeft_one: '{{left}} posto libero',
+    seatsLeft_other: '{{left}} posti liberi',
+  },
+  seats: {
+    unlimited: 'Nessun limite di posti',
+    none: 'Nessun posto libero',
+    taken: 'Posti occupati',
+    left_one: '1 posto libero',
+    left_other: '{{left}} posti liberi su {{capacity}}',
+  },
+  cancelled: {
+    title: 'Evento annullato',
+    noReason: 'Gli organizzatori hanno deciso di non tenerlo.',
+  },
+  changed: {
+    time: 'Data o ora cambiate',
+    place: 'Il luogo è cambiato',
+    was: 'Prima:',
+    now: 'Adesso:',
+  },
+  booked: {
+    title: 'Hai un posto',
+    message: 'Il biglietto si apre anche senza connessione.',
+  },
+  hold: { left: 'Posto riservato per {{time}} min', pay: 'Paga ora' },
+  full: {
+    title: 'Posti esauriti',
+    message: 'Se qualcuno annulla, il suo posto torna libero.',
+    waiting: 'Ti avviseremo quando si libera un posto. Va a chi prenota prima.',
+    ask: 'Avvisami se si libera un posto',
+    withdraw: 'Non avvisarmi più',
+  },
+  members: {
+    title: 'Riservato agli iscritti',
+    join: 'Iscriviti e prenota',
+    unknown: 'Per prenotare serve la tessera di quest’anno',
+    none: 'Iscriviti al movimento, poi prenota il tuo posto',
+    active: 'Puoi prenotare con la tua tessera {{year}}',
+    coming: 'La tua tessera {{year}} vale solo dal 1º gennaio',
+    expired: 'La tua tessera {{year}} è scaduta',
+    revoked: 'La tua iscrizione è stata revocata: non puoi prenotare',
+  },
+  topicOff: {
+    title: 'Le notifiche degli eventi sono disattivate',
+    message: 'Non riceverai nulla finché non le riattivi.',
+    turnOn: 'Riattivale',
+  },
+  reminders: {
+    title: 'Promemoria',
+    none: 'Nessun promemoria',
+    passed: 'Già passato',
+    followEvent: 'Se l’evento viene spostato, i promemoria lo seguono.',
+    saved: 'Promemoria salvati',
+    names: {
+      week_before: 'Una settimana prima',
+      evening_before: 'La sera prima',
+      two_hours: '2 ore prima',
+      half_hour: '30 minuti prima',
+    },
+  },
+  next: {
+    at: 'Prossimo evento · {{when}}',
+    underWay: 'Il tuo evento · in corso',
+  },
+  myTickets: {
+    title: 'I miei biglietti',
+    groups: { upcoming: 'Prossimi', cancelled: 'Annullati', past: 'Passati' },
+    emptyTitle: 'Ancora nessun biglietto',
+    emptyMessage: 'Prenota un evento: il biglietto sarà qui, anche offline.',
+    browse: 'Trova un evento',
+    visitorTitle: 'Qui trovi i tuoi biglietti',
+    visitorMessage: 'Accedi per prenotare e mostrare il codice all’ingresso.',
+  },
+  ticket: {
+    title: 'Biglietto',
+    code: 'Codice QR d’ingresso',
+    holder: 'Titolare',
+    reference: 'Rif. {{reference}}',
+    openEvent: 'Apre l’evento',
+    bookAgain: 'Prenota di nuovo',
+    checkedIn: 'Ingresso registrato {{moment}}',
+    welcome: 'Puoi entrare. Buon evento!',
+    offline: 'Il codice funziona offline. Per il resto serve la connessione.',
+    standings: {
+      pending_payment: 'Da pagare',
+      hold_expired: 'Non pagato',
+      valid: 'Valido',
+      checked_in: 'Convalidato',
+      ended: 'Evento concluso',
+      cancelled: 'Annullato',
+      refunded: 'Rimborsato',
+    },
+    noCode: {
+      pending_payment: {
+        title: 'Manca il pagamento',
+        message: 'Il codice d’ingresso comparirà qui appena avrai pagato.',
+      },
+      hold_expired: {
+        title: 'Tempo scaduto',
+        message:
+          'Il pagamento non è arrivato in tempo e il posto è stato liberato.',
+      },
+      event_cancelled: {
+        title: 'Evento annullato',
+        message: 'Gli organizzatori hanno deciso di non tenerlo.',
+      },
+      membership_revoked: {
+        title: 'Biglietto annullato',
+        message:
+          'L’evento è riservato agli iscritti e la tua iscrizione è stata revocata.',
+      },
+      holder_cancelled: {
+        title: 'Biglietto annullato',
+        message: 'Hai rinunciato al tuo posto.',
+      },
+    },
+    refund: {
+      due: 'Il rimborso di {{amount}} è in arrivo.',
+      done: 'Ti abbiamo rimborsato {{amount}}.',
+    },
+  },
+  cancel: {
+    action: 'Annulla il biglietto',
+    title: 'Annullare il biglietto?',
+    message: 'Non potrai più usarlo per entrare e il tuo posto tornerà libero.',
+    confirm: 'Sì, annullalo',
+    keep: 'Tieni il biglietto',
+    refund: {
+      title: 'Ti rimborsiamo {{amount}}',
+      message:
+        'L’intero importo torna sulla carta o sul wallet con cui hai pagato.',
+    },
+    unpaid: {
+      title: 'Niente da rimborsare',
+      message:
+        'Se un pagamento è ancora in corso, ti sarà restituito per intero.',
+    },
+  },
+};

@@ -1,0 +1,7 @@
+import { forgetSharedFiles } from '../helpers/shareFile';
+import { signedOut } from './session.reducer';
+import type { Listen } from './store';
+
+export function sharedFilesListeners(listen: Listen): void {
+  listen({ actionCreator: signedOut, effect: forgetSharedFiles });
+}

@@ -1,0 +1,51 @@
+import {
+  bookingObstacle,
+  type BookingObstacle,
+  type MovementEvent,
+} from '@arengo/contract/events';
+import type { Ticket } from '@arengo/contract/tickets';
+import { useSeatRequestQuery } from '../../../api/events.api';
+import { useCard, type CardState } from '../../../hooks/useCard';
+import { useMyTickets } from '../../../hooks/useMyTickets';
+import { useUser } from '../../../hooks/useSession';
+import { holdsSeat } from '../../../utils/tickets';
+import { useTicketClock } from '../useTicketClock';
+
+export interface BookingState {
+  now: number;
+  /** The one that holds the person's seat. */
+  ticket?: Ticket;
+  /** What keeps someone without a ticket from booking. */
+  obstacle?: BookingObstacle;
+  membership: CardState;
+  isWaitingForSeat: boolean;
+}
+
+/** Where the person stands with an event. */
+export function useBookingState(
+  id: string,
+  event: MovementEvent | undefined,
+): BookingState {
+  const user = useUser();
+  const membership = useCard();
+  const held = useMyTickets().ticketFor(id);
+  const now = useTicketClock(held);
+  const ticket = held && holdsSeat(held, now) ? held : undefined;
+
+  // A visitor, or someone whose card has not loaded, may well be a member.
+  const mayBeMember = membership.isMember || !membership.query.currentData;
+  const obstacle =
+    event && !ticket ? bookingObstacle(event, mayBeMember, now) : undefined;
+  const seatRequest = useSeatRequestQuery(
+    { params: { id } },
+    { skip: !user || obstacle !== 'event_full' },
+  );
+
+  return {
+    now,
+    ticket,
+    obstacle,
+    membership,
+    isWaitingForSeat: seatRequest.currentData?.asked ?? false,
+  };
+}

@@ -1,0 +1,59 @@
+import type { Ticket } from '@arengo/contract/tickets';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Text } from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
+import { awaitsRefund, ticketStanding } from '../../../utils/tickets';
+import { HoldCountdown } from '../HoldCountdown';
+import { styles } from './styles';
+
+interface Props {
+  ticket: Ticket;
+  now: number;
+}
+
+const LOOKS = {
+  pending_payment: { icon: 'hourglass-outline', tone: 'warn' },
+  hold_expired: { icon: 'time-outline', tone: 'neutral' },
+  event_cancelled: { icon: 'close-circle-outline', tone: 'bad' },
+  membership_revoked: { icon: 'card-outline', tone: 'bad' },
+  holder_cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
+} as const;
+
+function causeOf(ticket: Ticket, now: number): keyof typeof LOOKS {
+  const standing = ticketStanding(ticket, now);
+  if (standing === 'pending_payment' || standing === 'hold_expired')
+    return standing;
+  const cause = ticket.release_cause;
+  return !cause || cause === 'account_deleted' ? 'holder_cancelled' : cause;
+}
+
+/** Takes the code's place on a ticket that would not admit anyone, and says why. */
+export function MissingCode({ ticket, now }: Props): ReactElement {
+  const { t } = useTranslation();
+  const amount = useFormat().money(ticket.price_cents);
+  const cause = causeOf(ticket, now);
+  const reason = cause === 'event_cancelled' && ticket.event.cancel_reason;
+  const isRefunded = ticket.status === 'refunded';
+
+  return (
+    <View style={styles.missing}>
+      <Avatar {...LOOKS[cause]} size={72} />
+      <Text role="heading" variant="heading" centered>
+        {t(`events.ticket.noCode.${cause}.title`)}
+      </Text>
+      <Text color="textSoft" centered>
+        {reason || t(`events.ticket.noCode.${cause}.message`)}
+      </Text>
+      {cause === 'pending_payment' && ticket.hold_expires_at ? (
+        <HoldCountdown until={ticket.hold_expires_at} />
+      ) : null}
+      {(isRefunded || awaitsRefund(ticket)) && (
+        <Text variant="bodyStrong" color="good" centered>
+          {t(`events.ticket.refund.${isRefunded ? 'done' : 'due'}`, { amount })}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Ticket } from '@arengo/contract/tickets';
+import { SECOND } from '@arengo/contract/time';
+import { useTicketQuery } from '../../../api/tickets.api';
+import { useIsOnline } from '../../../hooks/useConnection';
+import { useIsOnShow } from '../../../hooks/useIsOnShow';
+import { useMyTickets } from '../../../hooks/useMyTickets';
+import type { ShownQuery } from '../../../hooks/useShownQuery';
+import { awaitsRefund } from '../../../utils/tickets';
+
+const POLL_INTERVAL = 4 * SECOND;
+
+function awaitsNews(ticket: Ticket): boolean {
+  const { status } = ticket;
+  return (
+    status === 'pending_payment' || status === 'valid' || awaitsRefund(ticket)
+  );
+}
+
+/**
+ * A ticket from the list that the phone keeps. While it is on show it asks
+ * after its payment, check-in or refund, and each answer goes into that list.
+ */
+export function useTicket(id: string): ShownQuery<Ticket> {
+  const mine = useMyTickets();
+  const listed = mine.tickets.find((ticket) => ticket.id === id);
+  const isOnShow = useIsOnShow();
+  const isOnline = useIsOnline();
+  const isWatching = isOnShow && isOnline && !!listed && awaitsNews(listed);
+  const query = useTicketQuery(
+    { params: { id } },
+    { pollingInterval: isWatching ? POLL_INTERVAL : 0 },
+  );
+  if (!listed) return query;
+
+  const fulfilledTimeStamp = Math.max(
+    query.fulfilledTimeStamp ?? 0,
+    mine.query.fulfilledTimeStamp ?? 0,
+  );
+  return { ...query, currentData: listed, fulfilledTimeStamp };
+}
