@@ -78,12 +78,14 @@ CREATE TABLE "sessions" (
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" integer GENERATED ALWAYS AS IDENTITY (sequence name "users_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
-	"email" text,
+	"email" text COLLATE "C",
 	"username" text NOT NULL,
 	"password_hash" text,
 	"has_password" boolean GENERATED ALWAYS AS (password_hash is not null) STORED NOT NULL,
 	"first_name" text NOT NULL,
 	"last_name" text NOT NULL,
+	"last_name_key" text COLLATE "C" GENERATED ALWAYS AS (lower(translate(regexp_replace(normalize(last_name, NFD), '[\u0300-\u036f''’‘ʼ`´., -]', '', 'g'), 'łŁøØđĐı', 'llooddi')) || ' ' || lower(translate(regexp_replace(normalize(first_name, NFD), '[\u0300-\u036f''’‘ʼ`´., -]', '', 'g'), 'łŁøØđĐı', 'llooddi'))) STORED NOT NULL,
+	"first_name_key" text COLLATE "C" GENERATED ALWAYS AS (lower(translate(regexp_replace(normalize(first_name, NFD), '[\u0300-\u036f''’‘ʼ`´., -]', '', 'g'), 'łŁøØđĐı', 'llooddi')) || ' ' || lower(translate(regexp_replace(normalize(last_name, NFD), '[\u0300-\u036f''’‘ʼ`´., -]', '', 'g'), 'łŁøØđĐı', 'llooddi'))) STORED NOT NULL,
 	"phone" text,
 	"birth_date" date,
 	"city" text,
@@ -210,6 +212,7 @@ CREATE TABLE "movement" (
 	"privacy_notice" text,
 	"privacy_notice_version" integer DEFAULT 0 NOT NULL,
 	"payment_instructions" text,
+	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "movement_has_one_row" CHECK ("movement"."only_row")
 );
 --> statement-breakpoint
@@ -398,6 +401,10 @@ CREATE INDEX "registrations_email_index" ON "registrations" USING btree ("email"
 CREATE INDEX "registrations_expires_at_index" ON "registrations" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_last_name_key_id_index" ON "users" USING btree ("last_name_key","id");--> statement-breakpoint
+CREATE INDEX "users_first_name_key_id_index" ON "users" USING btree ("first_name_key","id");--> statement-breakpoint
+CREATE INDEX "users_on_team" ON "users" USING btree ("last_name_key","id") WHERE "users"."roles" <> '{supporter}';--> statement-breakpoint
+CREATE INDEX "users_tax_code_index" ON "users" USING btree ("tax_code");--> statement-breakpoint
 CREATE INDEX "audit_entries_actor_id_index" ON "audit_entries" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "holder_changes_changed_in_index" ON "holder_changes" USING btree ("changed_in");--> statement-breakpoint

@@ -6,11 +6,14 @@ import { documentsFeature } from './documents';
 import { doorFeature } from './door';
 import { eventNoticesFeature } from './eventNotices';
 import { eventsFeature } from './events';
+import { exportsFeature } from './exports';
 import { membershipFeature } from './membership';
 import { movementFeature } from './movement';
 import { newsFeature } from './news';
 import { notificationsFeature } from './notifications';
+import { overviewFeature } from './overview';
 import { paymentsFeature } from './payments';
+import { peopleFeature } from './people';
 import { privacyFeature } from './privacy';
 import { supportFeature } from './support';
 import { ticketsFeature } from './tickets';
@@ -27,11 +30,14 @@ export const features: Feature[] = [
   doorFeature,
   eventNoticesFeature,
   eventsFeature,
+  exportsFeature,
   membershipFeature,
   movementFeature,
   newsFeature,
   notificationsFeature,
+  overviewFeature,
   paymentsFeature,
+  peopleFeature,
   privacyFeature,
   supportFeature,
   ticketsFeature,

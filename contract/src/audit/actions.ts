@@ -6,6 +6,7 @@ export const auditActionSchema = z.enum([
   'revocation_lifted',
   'fee_recorded',
   'fee_set',
+  'movement_changed',
   'person_corrected',
   'person_deleted',
   'person_exported',

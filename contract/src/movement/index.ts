@@ -1,2 +1,3 @@
+export * from './adminEndpoints';
 export * from './endpoints';
 export * from './movement';

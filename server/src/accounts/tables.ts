@@ -1,8 +1,9 @@
 import type { NotifPrefs, Reminder } from '@arengo/contract/accounts';
 import type { Language, Region, Role } from '@arengo/contract/core';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   boolean,
+  customType,
   date,
   index,
   integer,
@@ -12,41 +13,68 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/database/columns';
+import { foldedName } from './foldedName';
+
+/** Whatever the database's language, an index on it finds a prefix as one stretch. */
+const byteOrderedText = customType<{ data: string }>({
+  dataType: () => 'text COLLATE "C"',
+});
+
+const nameKey = (one: SQL, other: SQL): SQL =>
+  sql`${foldedName(one)} || ' ' || ${foldedName(other)}`;
 
 /** Only people who proved their address. Deleting an account deletes its row. */
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  /** A dense number, by which broadcasts are cut into ranges. */
-  seq: integer().generatedAlwaysAsIdentity().unique(),
-  email: text().unique(),
-  username: text().notNull().unique(),
-  password_hash: text(),
-  has_password: boolean()
-    .notNull()
-    .generatedAlwaysAs(sql`password_hash is not null`),
-  first_name: text().notNull(),
-  last_name: text().notNull(),
-  phone: text(),
-  birth_date: date(),
-  city: text(),
-  tax_code: text(),
-  roles: text().array().$type<Role[]>().notNull().default(['supporter']),
-  language: text().$type<Language>().notNull().default('en'),
-  privacy_consent_at: instant().notNull(),
-  marketing_consent: boolean().notNull().default(false),
-  notif_prefs: jsonb()
-    .$type<NotifPrefs>()
-    .notNull()
-    .default({ events: true, news: true, community: true, candidacy: true }),
-  followed_regions: text().array().$type<Region[]>(),
-  usual_reminders: text()
-    .array()
-    .$type<Reminder[]>()
-    .notNull()
-    .default(['evening_before', 'two_hours']),
-  quiet_hours: boolean().notNull().default(true),
-  created_at: instant().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** A dense number, by which broadcasts are cut into ranges. */
+    seq: integer().generatedAlwaysAsIdentity().unique(),
+    email: byteOrderedText().unique(),
+    username: text().notNull().unique(),
+    password_hash: text(),
+    has_password: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`password_hash is not null`),
+    first_name: text().notNull(),
+    last_name: text().notNull(),
+    /** The name folded for searching, once in each order. */
+    last_name_key: byteOrderedText()
+      .notNull()
+      .generatedAlwaysAs(nameKey(sql`last_name`, sql`first_name`)),
+    first_name_key: byteOrderedText()
+      .notNull()
+      .generatedAlwaysAs(nameKey(sql`first_name`, sql`last_name`)),
+    phone: text(),
+    birth_date: date(),
+    city: text(),
+    tax_code: text(),
+    roles: text().array().$type<Role[]>().notNull().default(['supporter']),
+    language: text().$type<Language>().notNull().default('en'),
+    privacy_consent_at: instant().notNull(),
+    marketing_consent: boolean().notNull().default(false),
+    notif_prefs: jsonb()
+      .$type<NotifPrefs>()
+      .notNull()
+      .default({ events: true, news: true, community: true, candidacy: true }),
+    followed_regions: text().array().$type<Region[]>(),
+    usual_reminders: text()
+      .array()
+      .$type<Reminder[]>()
+      .notNull()
+      .default(['evening_before', 'two_hours']),
+    quiet_hours: boolean().notNull().default(true),
+    created_at: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.last_name_key, table.id),
+    index().on(table.first_name_key, table.id),
+    index('users_on_team')
+      .on(table.last_name_key, table.id)
+      .where(sql`${table.roles} <> '{supporter}'`),
+    index().on(table.tax_code),
+  ],
+);
 export type UserRow = typeof users.$inferSelect;
 
 export const sessions = pgTable(

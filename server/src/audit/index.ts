@@ -1,3 +1,4 @@
 import type { Feature } from '../platform/feature';
+import { listAuditEntriesRoute } from './listAuditEntries';
 
-export const auditFeature: Feature = {};
+export const auditFeature: Feature = { routes: [listAuditEntriesRoute] };

@@ -1,8 +1,8 @@
-import type { Movement } from '@arengo/contract/movement';
+import type { EditedMovement } from '@arengo/contract/movement';
 import type { Context } from '../platform/context';
 import { movement } from './tables';
 
-const NEW_INSTALL = {
+export const NEW_INSTALL = {
   name: 'Arengo',
   contact_email: null,
   contact_phone: null,
@@ -10,12 +10,13 @@ const NEW_INSTALL = {
   privacy_notice: null,
   privacy_notice_version: 0,
   payment_instructions: null,
+  version: 1,
 };
 
 export async function readMovement({
   db,
   settings,
-}: Pick<Context, 'db' | 'settings'>): Promise<Movement> {
+}: Pick<Context, 'db' | 'settings'>): Promise<EditedMovement> {
   const [details = NEW_INSTALL] = await db.select().from(movement);
   return {
     ...details,

@@ -13,6 +13,7 @@ export const movement = pgTable(
     privacy_notice: text(),
     privacy_notice_version: integer().notNull().default(0),
     payment_instructions: text(),
+    version: integer().notNull().default(1),
   },
   (table) => [check('movement_has_one_row', sql`${table.only_row}`)],
 );

@@ -1,0 +1,4 @@
+export * from './endpoints';
+export * from './lists';
+export * from './person';
+export * from './statusNames';

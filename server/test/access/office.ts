@@ -1,0 +1,17 @@
+export default {
+  'GET /admin/overview/members': ['editor', 'admin'],
+  'GET /admin/overview/waiting': ['admin'],
+  'GET /admin/events/:id/attendees': ['editor', 'admin'],
+  'GET /admin/events/:id/attendees.csv': ['editor', 'admin'],
+  'GET /admin/people': ['admin'],
+  'GET /admin/people/:id': ['admin'],
+  'PATCH /admin/people/:id': ['admin'],
+  'PATCH /admin/people/:id/roles': ['admin'],
+  'GET /admin/memberships': ['admin'],
+  'GET /admin/memberships.csv': ['admin'],
+  'GET /admin/payments': ['admin'],
+  'GET /admin/payments.csv': ['admin'],
+  'GET /admin/movement': ['admin'],
+  'PATCH /admin/movement': ['admin'],
+  'GET /admin/audit': ['admin'],
+};
