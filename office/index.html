@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="robots" content="noindex" />
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <title>Arengo</title>
+  </head>
+  <body>
+    <div id="office"></div>
+    <script type="module" src="/src/main.tsx"></script>
+  </body>
+</html>

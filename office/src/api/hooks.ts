@@ -1,0 +1,89 @@
+import {
+  fillPath,
+  type Endpoint,
+  type InputOf,
+  type Page,
+  type ReplyOf,
+} from '@arengo/contract/core';
+import {
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useInfiniteGetList } from 'react-admin';
+import { call } from './client';
+import { queryClient } from './queryClient';
+
+const PAGE_SIZE = 30;
+
+export function useRead<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  options?: Omit<UseQueryOptions<ReplyOf<E>>, 'queryKey' | 'queryFn'>,
+): UseQueryResult<ReplyOf<E>> {
+  return useQuery({
+    queryKey: [endpoint.path, input],
+    queryFn: () => call(endpoint, input),
+    ...options,
+  });
+}
+
+export interface PagedList<Item> {
+  /** Undefined until the first page has come. */
+  items: Item[] | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  hasMore: boolean;
+  loadMore(): void;
+  retry(): void;
+}
+
+type ItemOf<E extends Endpoint> =
+  ReplyOf<E> extends Page<infer Item> ? Item : never;
+
+export function usePagedList<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  refreshEveryMs?: (items: ItemOf<E>[]) => number,
+): PagedList<ItemOf<E>> {
+  const { params, query }: { params?: unknown; query?: unknown } = input;
+  const itemsOf = (pages: { data: ItemOf<E>[] }[]): ItemOf<E>[] =>
+    pages.flatMap((page) => page.data);
+  const list = useInfiniteGetList(
+    fillPath(endpoint.path, params),
+    { filter: query, pagination: { page: 1, perPage: PAGE_SIZE } },
+    {
+      refetchInterval: ({ state }) =>
+        refreshEveryMs?.(itemsOf(state.data?.pages ?? [])),
+    },
+  );
+  return {
+    items: list.data && itemsOf(list.data.pages),
+    error: list.error,
+    isFetching: list.isFetching,
+    hasMore: list.hasNextPage,
+    loadMore: () => void list.fetchNextPage(),
+    retry: () => void list.refetch(),
+  };
+}
+
+type Write = <E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+) => Promise<ReplyOf<E>>;
+
+/**
+ * Writes, then refreshes whatever is on show. Every try until one succeeds has
+ * the same Idempotency-Key, so trying again after a lost reply makes no second record.
+ */
+export function useWrite(): Write {
+  const key = useRef<string>(undefined);
+  return async (endpoint, input) => {
+    key.current ??= crypto.getRandomValues(new Uint32Array(4)).join('-');
+    const reply = await call(endpoint, input, { idempotencyKey: key.current });
+    key.current = undefined;
+    void queryClient.invalidateQueries();
+    return reply;
+  };
+}

@@ -1,0 +1,62 @@
+import { defineTexts } from '../../i18n/language';
+
+export const auditTexts = defineTexts({
+  en: {
+    area: 'Audit log',
+    hint: 'Who changed, exported or opened people’s records. Nobody can edit it here.',
+    when: 'When',
+    who: 'Who',
+    what: 'What',
+    whose: 'About',
+    none: 'Nothing is recorded yet',
+    noneHint:
+      'Role changes, revocations, recorded fees, corrections and exports show here.',
+    actions: {
+      roles_changed: 'Changed roles',
+      membership_revoked: 'Revoked a membership',
+      revocation_lifted: 'Lifted a revocation',
+      fee_recorded: 'Recorded a fee',
+      fee_set: 'Set the yearly fee',
+      movement_changed: 'Changed the movement’s details',
+      person_corrected: 'Corrected details',
+      person_deleted: 'Deleted an account',
+      person_exported: 'Exported a person’s data',
+      list_exported: 'Exported a list',
+      attachment_opened: 'Opened a candidacy attachment',
+    },
+    granted: 'Granted',
+    removed: 'Removed',
+    lists: { members: 'Members', attendees: 'Attendees', payments: 'Payments' },
+  },
+  it: {
+    area: 'Registro attività',
+    hint: 'Chi ha modificato, esportato o aperto i dati delle persone. Da qui nessuno può alterarlo.',
+    when: 'Quando',
+    who: 'Chi',
+    what: 'Cosa',
+    whose: 'Riguarda',
+    none: 'Il registro è ancora vuoto',
+    noneHint:
+      'Qui compaiono cambi di ruolo, revoche, quote registrate, correzioni ed esportazioni.',
+    actions: {
+      roles_changed: 'Ha cambiato i ruoli',
+      membership_revoked: 'Ha revocato un’iscrizione',
+      revocation_lifted: 'Ha tolto una revoca',
+      fee_recorded: 'Ha registrato una quota',
+      fee_set: 'Ha fissato la quota annuale',
+      movement_changed: 'Ha modificato i dati del movimento',
+      person_corrected: 'Ha corretto dei dati',
+      person_deleted: 'Ha eliminato un account',
+      person_exported: 'Ha esportato i dati di una persona',
+      list_exported: 'Ha esportato un elenco',
+      attachment_opened: 'Ha aperto l’allegato di una candidatura',
+    },
+    granted: 'Assegnati',
+    removed: 'Tolti',
+    lists: {
+      members: 'Iscritti',
+      attendees: 'Partecipanti',
+      payments: 'Pagamenti',
+    },
+  },
+});

@@ -1,0 +1,27 @@
+import { Button, Typography } from '@mui/material';
+import type { ReactElement } from 'react';
+import { Row } from '../components/Row';
+import { Sheet } from '../components/Sheet';
+import { commonTexts } from '../i18n/commonTexts';
+import { useTexts } from '../i18n/language';
+
+export function DiscardSheet({
+  onStay,
+  onDiscard,
+}: {
+  onStay(): void;
+  onDiscard(): void;
+}): ReactElement {
+  const t = useTexts(commonTexts);
+  return (
+    <Sheet title={t.leaveTitle} onClose={onStay}>
+      <Typography>{t.leaveHint}</Typography>
+      <Row justify="flex-end" wrap>
+        <Button variant="text" color="error" onClick={onDiscard}>
+          {t.leave}
+        </Button>
+        <Button onClick={onStay}>{t.stay}</Button>
+      </Row>
+    </Sheet>
+  );
+}
