@@ -47,3 +47,6 @@ export async function holderOf(stack: TestStack, event, fields = {}) {
   const person = await stack.person(fields);
   return { ...person, ticket: await book(person, event) };
 }
+
+export const seatsLeft = async (event) =>
+  (await ok(event.editor.get(`/events/${event.id}`))).seats_left;

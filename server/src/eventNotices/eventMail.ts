@@ -1,4 +1,3 @@
-import { fullName } from '@arengo/contract/accounts';
 import {
   changesBetween,
   placeOf,
@@ -80,11 +79,14 @@ export async function eventMail(
       ? ICalCalendarMethod.CANCEL
       : ICalCalendarMethod.REQUEST;
   const content = calendarEntry(event, method, {
-    organizer: sender && { name: movement.name, email: sender.address },
+    // The format has no way to write a double quote in a name.
+    organizer: sender && {
+      name: movement.name.replaceAll('"', ''),
+      email: sender.address,
+    },
     attendees: holder.email
       ? [
           {
-            name: fullName(holder),
             email: holder.email,
             status: ICalAttendeeStatus.ACCEPTED,
             rsvp: false,

@@ -5,6 +5,7 @@ import {
   listEventSendingsRoute,
   listUnreachedHoldersRoute,
 } from './editor/report';
+import { pruneSendingsSweep } from './pruneSendings';
 import { remindHoldersSweep } from './remindHolders';
 
 export const eventNoticesFeature: Feature = {
@@ -14,5 +15,5 @@ export const eventNoticesFeature: Feature = {
     listEventSendingsRoute,
     listUnreachedHoldersRoute,
   ],
-  sweeps: [remindHoldersSweep],
+  sweeps: [remindHoldersSweep, pruneSendingsSweep],
 };

@@ -1,6 +1,4 @@
-import type { Language } from '@arengo/contract/core';
-import { createFormatter } from '@arengo/contract/time';
-import type { Reader, Wording } from '../notifications/kinds';
+import { readerOf, type Reader, type Wording } from '../notifications/kinds';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
 import { eventSendings } from './tables';
@@ -9,10 +7,6 @@ type NewSending = Pick<
   typeof eventSendings.$inferInsert,
   'id' | 'event_id' | 'kind' | 'before_edits'
 > & { send_at?: Date };
-
-export function readerOf({ settings }: Context, language: Language): Reader {
-  return { language, format: createFormatter(language, settings.TIME_ZONE) };
-}
 
 /** Enters a sending in the editor's report, or rewords the one with this id. Returns the id. */
 export async function recordSending(

@@ -15,6 +15,7 @@ import { findEvent } from '../../events/findEvent';
 import { hasMoved, timeAndPlaceOf } from '../../events/showEvent';
 import { topicIsOn } from '../../notifications/audience';
 import { countAudience } from '../../notifications/deliveries';
+import { readerOf } from '../../notifications/kinds';
 import type { Db } from '../../platform/database/connection';
 import { route } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
@@ -25,7 +26,6 @@ import { wordCancellation } from '../kinds/eventCancelled';
 import { wordChange } from '../kinds/eventChanged';
 import { wordMessage } from '../kinds/eventMessage';
 import { announcementOf } from '../kinds/eventNew';
-import { readerOf } from '../recordSending';
 import { toldChanges } from '../tables';
 
 interface Listeners {

@@ -16,8 +16,9 @@ import { toldChanges } from '../tables';
 const TEXTS = {
   en: {
     time: 'New time',
+    date: 'New date',
     place: 'New place',
-    both: 'New time and place',
+    andPlace: 'and place',
     stillValid: 'Your ticket is still valid.',
     changed: (title: string) => `The organisers have changed “${title}”.`,
     giveBack:
@@ -25,8 +26,9 @@ const TEXTS = {
   },
   it: {
     time: 'Nuovo orario',
+    date: 'Nuova data',
     place: 'Nuovo luogo',
-    both: 'Nuovo orario e nuovo luogo',
+    andPlace: 'e nuovo luogo',
     stillValid: 'Il tuo biglietto resta valido.',
     changed: (title: string) =>
       `Gli organizzatori hanno modificato «${title}».`,
@@ -63,8 +65,12 @@ export function wordChange(
     ? `${time.lead}${time.was} → ${time.now}`
     : format.instant(now.starts_at, 'weekdayDateTime');
   const where = place ? `${place.was} → ${place.now}` : placeOf(now);
+  const sameDay =
+    format.instant(was.starts_at, 'full') ===
+    format.instant(now.starts_at, 'full');
+  const headline = time ? texts[sameDay ? 'time' : 'date'] : texts.place;
   return {
-    title: time && place ? texts.both : texts[place ? 'place' : 'time'],
+    title: time && place ? `${headline} ${texts.andPlace}` : headline,
     body: `${title}: ${when}. ${where}. ${texts.stillValid}`,
     data: {
       ...(time && { was_time: time.was, now_time: time.now }),
@@ -74,9 +80,10 @@ export function wordChange(
 }
 
 /** A later change of place doesn't outdate this one's new time, nor the other way round. */
-function isNews({ details, told, event, format }: Facts<Sent>): boolean {
+function isNews(facts: Facts<Sent>): boolean {
+  const { details, told, event, format, now } = facts;
   const current = timeAndPlaceOf(event);
-  if (!details) return hasMoved(told, current);
+  if (!details) return hasMoved(told, current) && lastEnd(facts) > now;
   const said = changesBetween(details.was, details.now, format);
   const since = changesBetween(details.now, current, format);
   return !(said.time && since.time) && !(said.place && since.place);
@@ -85,8 +92,7 @@ function isNews({ details, told, event, format }: Facts<Sent>): boolean {
 export const eventChanged = defineHolderNotice<Sent>({
   name: 'event_changed',
   repeats: 'once_sent',
-  applies: (facts) =>
-    isHeld(facts) && lastEnd(facts) > facts.now && isNews(facts),
+  applies: (facts) => isHeld(facts) && isNews(facts),
 
   message(facts) {
     const { event, told, now } = facts;
