@@ -25,7 +25,7 @@ export function standingOn({ year, status }: Held, today: string): Standing {
   return year > yearOf(today) ? 'coming' : 'expired';
 }
 
-/** The paid membership that covers today, else a coming one, else the latest. */
+/** The paid membership that covers today, else the latest, which may be a coming one. */
 export function chooseCard<Card extends Held>(
   memberships: Card[],
   today: string,
@@ -33,9 +33,5 @@ export function chooseCard<Card extends Held>(
   const paid = memberships
     .filter(({ status }) => status !== 'pending_payment')
     .sort((one, other) => other.year - one.year);
-  return (
-    paid.find((card) => standingOn(card, today) === 'active') ??
-    paid.find((card) => standingOn(card, today) === 'coming') ??
-    paid[0]
-  );
+  return paid.find(({ year }) => year === yearOf(today)) ?? paid[0];
 }

@@ -77,7 +77,7 @@ export function checkoutPage(entry: Entry): string {
   const amount = createFormatter(language, 'UTC').money(entry.amount_cents);
   const account =
     method === 'card'
-      ? '<i></i><b>•••• •••• •••• 4242</b>'
+      ? '<i></i><b>•••• •••• 4242</b>'
       : '<b>prova@wallet.test</b>';
   const actions = canSettle(entry)
     ? `<button class="main" formaction="/pay/${id}/succeeded">${texts.pay} ${amount}</button>

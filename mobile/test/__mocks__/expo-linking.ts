@@ -3,3 +3,4 @@ export const createURL = (path: string) =>
 export const getInitialURL = jest.fn(async () => null);
 export const openURL = jest.fn(async () => true);
 export const openSettings = jest.fn(async () => {});
+export const addEventListener = jest.fn(() => ({ remove: jest.fn() }));

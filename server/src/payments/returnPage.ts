@@ -4,8 +4,11 @@ import { readMovement } from '../movement/readMovement';
 import { route } from '../platform/http/route';
 import { letterHtml } from '../platform/mail/letter';
 
-// No screen has this address, so the app comes forward just as it was left.
-const BACK_TO_APP = 'arengo://checkout-closed';
+const WAYS_BACK = {
+  // No screen has this address, so the app comes forward just as it was left.
+  app: 'arengo://checkout-closed',
+  web: '/app/',
+};
 
 const TEXTS: Localized<Record<'heading' | 'body' | 'button', string>> = {
   en: {
@@ -34,8 +37,7 @@ export const returnPageRoute = route(
       language,
       from: (await readMovement(context)).name,
       heading,
-      blocks:
-        query.to === 'app' ? [body, { button, url: BACK_TO_APP }] : [body],
+      blocks: [body, { button, url: WAYS_BACK[query.to] }],
     });
   },
 );

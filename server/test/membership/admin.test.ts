@@ -34,7 +34,7 @@ describe('a revocation', () => {
     await ok(revoke(person));
     await ok(revoke(person));
     expect(await ok(person.get('/me/card'))).toEqual({
-      card: { ...before.renewal, status: 'revoked' },
+      card: { ...before.card, status: 'revoked' },
     });
     const { body } = await person.post('/me/memberships', MEMBER_DETAILS);
     expect(body.code).toBe('membership_revoked');

@@ -2,7 +2,7 @@ export const membership = {
   title: 'Membership',
   ofYear: 'Membership {{year}}',
   validUntil: 'Valid until {{date}}',
-  validAllYear: 'From 1 January to {{date}}',
+  validAllYear: '1 January – {{date}}',
   invitation: {
     title: 'Become a member',
     yours: 'This could be your card',
@@ -33,7 +33,7 @@ export const membership = {
     starts: 'Your membership starts on 1 January',
     joinSooner: 'To take part before then, join for this year too.',
     joinFor: 'Join for {{year}}',
-    ended: 'Your membership ended on {{date}}',
+    ended: 'Your {{year}} membership has ended',
     wasRevoked: 'Your membership was revoked',
     askSupport: 'To ask for it back, write to us from Support.',
     underWay: 'A payment is under way',
@@ -77,7 +77,6 @@ export const membership = {
     paidDetail: 'Your receipt is on its way by email.',
     atDesk: 'Pay at the desk or by transfer',
     askHow: 'Write to us from Support, and we will tell you how.',
-    heldFor: 'Your seat is held for {{time}}',
     holdEnded: 'Your seat is no longer held',
     ifItArrives:
       'If your payment still arrives, you get a seat if one is left, or your money back.',

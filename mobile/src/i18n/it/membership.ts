@@ -4,7 +4,7 @@ export const membership: typeof english = {
   title: 'Iscrizione',
   ofYear: 'Iscrizione {{year}}',
   validUntil: 'Valida fino al {{date}}',
-  validAllYear: 'Dal 1° gennaio al {{date}}',
+  validAllYear: '1° gennaio – {{date}}',
   invitation: {
     title: 'Entra nel movimento',
     yours: 'Può essere la tua tessera',
@@ -35,7 +35,7 @@ export const membership: typeof english = {
     starts: 'La tua iscrizione parte il 1° gennaio',
     joinSooner: 'Per partecipare prima, iscriviti anche per quest’anno.',
     joinFor: 'Iscriviti per il {{year}}',
-    ended: 'La tua iscrizione è scaduta il {{date}}',
+    ended: 'La tua iscrizione {{year}} è scaduta',
     wasRevoked: 'La tua iscrizione è stata revocata',
     askSupport: 'Per chiederne il ripristino, scrivici da Assistenza.',
     underWay: 'C’è un pagamento in corso',
@@ -79,7 +79,6 @@ export const membership: typeof english = {
     paidDetail: 'La ricevuta ti arriva per email.',
     atDesk: 'Paga in sede o con bonifico',
     askHow: 'Scrivici da Assistenza e ti diremo come fare.',
-    heldFor: 'Posto riservato ancora per {{time}}',
     holdEnded: 'Il posto non è più riservato',
     ifItArrives:
       'Se il pagamento arriva comunque, avrai un posto se ne restano, oppure il rimborso.',

@@ -25,7 +25,7 @@ export function CardFace({ year, faded, children }: Props): ReactElement {
         end={{ x: 1, y: 1 }}
         style={styles.face}
       >
-        <Hemicycle width={300} top={-36} right={-96} />
+        <Hemicycle width={300} top={-56} right={-96} />
         <View style={styles.row}>
           <Mark width={44} />
           <Text variant="heading" color="white" style={styles.rest}>

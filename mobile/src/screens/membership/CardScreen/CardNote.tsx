@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../../components';
 import type { CardState, HeldCard } from '../../../hooks/useCard';
-import { useFormat } from '../../../hooks/useFormat';
 
 interface Props extends Pick<CardState, 'paidYears' | 'yearsToBuy'> {
   card: HeldCard;
@@ -11,7 +10,6 @@ interface Props extends Pick<CardState, 'paidYears' | 'yearsToBuy'> {
 /** What comes next for this card. */
 export function CardNote({ card, paidYears, yearsToBuy }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const year = card.year + 1;
 
   if (card.standing === 'revoked') {
@@ -29,9 +27,7 @@ export function CardNote({ card, paidYears, yearsToBuy }: Props): ReactElement {
       <Panel
         tone="warn"
         icon="time-outline"
-        title={t('membership.card.ended', {
-          date: format.day(card.expires_at),
-        })}
+        title={t('membership.card.ended', { year: card.year })}
         message={t('membership.card.keepsNumber')}
       />
     );

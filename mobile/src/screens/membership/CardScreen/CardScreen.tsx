@@ -28,10 +28,12 @@ function VisitorCard(): ReactElement {
       }
     >
       <Invitation />
-      <Link
-        label={t('membership.invitation.signIn')}
-        onPress={() => navigation.navigate('Welcome')}
-      />
+      <View style={styles.signIn}>
+        <Link
+          label={t('membership.invitation.signIn')}
+          onPress={() => navigation.navigate('Welcome')}
+        />
+      </View>
     </Screen>
   );
 }

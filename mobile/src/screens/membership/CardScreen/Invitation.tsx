@@ -29,12 +29,9 @@ export function Invitation(): ReactElement {
     <>
       <View aria-hidden>
         <CardFace year={offer?.year ?? yearOf(today)}>
-          <View style={[styles.row, styles.blankHolder]}>
-            <Text variant="heading" color="onDarkSoft" style={styles.rest}>
-              {t('membership.invitation.yours')}
-            </Text>
-            <Icon name="qr-code-outline" size={44} color="onDarkLine" />
-          </View>
+          <Text variant="heading" color="white" style={styles.blankHolder}>
+            {t('membership.invitation.yours')}
+          </Text>
         </CardFace>
       </View>
       <View style={styles.benefits}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Badge, QrCode, Text } from '../../../components';
 import { spacing } from '../../../constants';
+import { useBrightScreen } from '../../../hooks/useBrightScreen';
 import type { HeldCard } from '../../../hooks/useCard';
 import { useFormat } from '../../../hooks/useFormat';
 import { CardFace } from './CardFace';
@@ -39,6 +40,7 @@ export function MemberCard({ card, holder }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const room = Math.min(width - 2 * (spacing.lg + FACE_PADDING), height / 3);
+  useBrightScreen(card.standing === 'active');
 
   return (
     <CardFace

@@ -28,8 +28,9 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  number: { letterSpacing: 1.5 },
-  blankHolder: { alignItems: 'flex-end', marginTop: spacing.xxl },
+  number: { letterSpacing: 1 },
+  blankHolder: { marginTop: 2 * spacing.xxl },
+  signIn: { alignSelf: 'center' },
   benefits: { gap: spacing.md, paddingVertical: spacing.xs },
   skeleton: {
     height: 460,

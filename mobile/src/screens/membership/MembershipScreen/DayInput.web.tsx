@@ -1,7 +1,8 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { inputStyles } from '../../../components';
-import { colors, typography } from '../../../constants';
+import { StyleSheet, View } from 'react-native';
+import { inputStyles, Text } from '../../../components';
+import { colors, TOUCH_TARGET, typography } from '../../../constants';
+import { useFormat } from '../../../hooks/useFormat';
 import type { DayInputProps } from './DayInput';
 
 const BARE_INPUT: CSSProperties = {
@@ -23,6 +24,7 @@ export function DayInput({
   isInvalid,
   onChange,
 }: DayInputProps): ReactElement {
+  const format = useFormat();
   const [isFocused, setFocused] = useState(false);
   return (
     <View
@@ -45,6 +47,25 @@ export function DayInput({
         onBlur={() => setFocused(false)}
         style={BARE_INPUT}
       />
+      {/* The browser orders day and month its own way, so the date is read back in words. */}
+      {value && !isFocused ? (
+        <View aria-hidden style={styles.words}>
+          <Text>{format.day(value)}</Text>
+        </View>
+      ) : null}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  words: {
+    position: 'absolute',
+    top: 0,
+    right: TOUCH_TARGET,
+    bottom: 0,
+    left: inputStyles.box.paddingHorizontal,
+    justifyContent: 'center',
+    backgroundColor: colors.fill,
+    pointerEvents: 'none',
+  },
+});

@@ -1,5 +1,9 @@
 import type { OnlineProvider, PaymentPurpose } from '@arengo/contract/payments';
-import { useIsFocused } from '@react-navigation/native';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
 import {
   useEffect,
   useEffectEvent,
@@ -49,6 +53,7 @@ export function Checkout({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const movement = useMovementQuery().currentData;
   const { progress, open, error, pay, abandon } = usePayment(purpose, id);
@@ -115,8 +120,17 @@ export function Checkout({
       };
     }
     if (closed) return { body: closed };
-    if (movement && !movement.takes_online_payments)
-      return { body: <DeskInstructions movement={movement} /> };
+    if (movement && !movement.takes_online_payments) {
+      return {
+        body: <DeskInstructions movement={movement} />,
+        footer: (
+          <Button
+            label={t('common.close')}
+            onPress={() => navigation.dispatch(StackActions.popToTop())}
+          />
+        ),
+      };
+    }
     return {
       body: (
         <>
