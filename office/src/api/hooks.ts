@@ -74,15 +74,24 @@ type Write = <E extends Endpoint>(
 ) => Promise<ReplyOf<E>>;
 
 /**
- * Writes, then refreshes whatever is on show. Every try until one succeeds has
- * the same Idempotency-Key, so trying again after a lost reply makes no second record.
+ * Writes, then refreshes whatever is on show. Trying the same input again keeps
+ * its Idempotency-Key, so a lost reply makes no second record. With `oneRecord`
+ * a changed input keeps it too.
  */
-export function useWrite(): Write {
-  const key = useRef<string>(undefined);
+export function useWrite({ oneRecord = false } = {}): Write {
+  const lastTry = useRef<{ content: string; key: string }>(undefined);
   return async (endpoint, input) => {
-    key.current ??= crypto.getRandomValues(new Uint32Array(4)).join('-');
-    const reply = await call(endpoint, input, { idempotencyKey: key.current });
-    key.current = undefined;
+    const content = oneRecord ? '' : JSON.stringify(input);
+    if (lastTry.current?.content !== content) {
+      lastTry.current = {
+        content,
+        key: crypto.getRandomValues(new Uint32Array(4)).join('-'),
+      };
+    }
+    const reply = await call(endpoint, input, {
+      idempotencyKey: lastTry.current.key,
+    });
+    lastTry.current = undefined;
     void queryClient.invalidateQueries();
     return reply;
   };

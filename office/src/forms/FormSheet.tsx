@@ -13,6 +13,7 @@ import {
   type FormButtonsProps,
   type FormProps,
 } from './Form';
+import { LeaveGuard } from './LeaveGuard';
 import { useSchemaForm } from './useSchemaForm';
 
 interface SheetWording extends FormButtonsProps {
@@ -64,6 +65,7 @@ export function FormSheet<Typed extends FieldValues, Value>({
           </Button>
         </FormButtons>
       </Form>
+      {isDirty && <LeaveGuard />}
       {isAsking && (
         <DiscardSheet onStay={() => setAsking(false)} onDiscard={onClose} />
       )}

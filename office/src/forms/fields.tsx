@@ -7,7 +7,7 @@ import {
   Switch,
 } from '@mui/material';
 import type { InputHTMLAttributes, ReactElement, ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { IoChevronDown } from 'react-icons/io5';
 import { TwoLines } from '../components/TwoLines';
 import { commonTexts } from '../i18n/commonTexts';
@@ -81,18 +81,32 @@ export function MoneyField(props: FieldProps): ReactElement {
   return <TextField {...props} inputMode="decimal" before="€" />;
 }
 
+/** The browser orders day and month by its own language, so the date is said again in words. */
+function DateField({
+  describe,
+  ...props
+}: TextFieldProps & { describe(value: string): string }): ReactElement {
+  const typed = useWatch({ name: props.name });
+  return (
+    <TextField
+      {...props}
+      describe={describe}
+      hint={typed ? describe(typed) : undefined}
+    />
+  );
+}
+
 /** Goes with the `typedTime` schema. */
 export function TimeField(
   props: FieldProps & Pick<TextFieldProps, 'beforeChange'>,
 ): ReactElement {
   const format = useFormat();
-
   return (
-    <TextField
+    <DateField
       {...props}
       type="datetime-local"
       max={`${LAST_DAY}T23:59`}
-      describe={(wall) => format.day(`${wall}Z`, 'fullTime')}
+      describe={(wall) => format.day(`${wall}Z`, 'weekdayDateTime')}
     />
   );
 }
@@ -100,7 +114,7 @@ export function TimeField(
 export function DayField(props: FieldProps): ReactElement {
   const format = useFormat();
   return (
-    <TextField {...props} type="date" max={LAST_DAY} describe={format.day} />
+    <DateField {...props} type="date" max={LAST_DAY} describe={format.day} />
   );
 }
 

@@ -1,4 +1,4 @@
-import { issuesIn } from '@arengo/contract/core';
+import { issuesIn, problems } from '@arengo/contract/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   useForm,
@@ -8,8 +8,9 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { ApiError } from '../api/ApiError';
-import { useLanguage } from '../i18n/language';
+import { ApiError, isProblem } from '../api/ApiError';
+import { commonTexts } from '../i18n/commonTexts';
+import { currentLanguage, useLanguage } from '../i18n/language';
 
 export type SchemaForm<Typed extends FieldValues, Value> = UseFormReturn<
   Typed,
@@ -32,6 +33,11 @@ export function showFailure<Typed extends FieldValues, Value>(
   form: SchemaForm<Typed, Value>,
   failure: Error,
 ): void {
+  if (isProblem(failure, problems.session_invalid)) {
+    return form.setError('root', {
+      message: commonTexts[currentLanguage()].notSavedYet,
+    });
+  }
   const faults = Object.entries(
     failure instanceof ApiError ? failure.fields : {},
   );

@@ -41,6 +41,7 @@ export const commonTexts = defineTexts({
     crashedHint: 'Reload it. Whatever was saved before is safe.',
     reload: 'Reload',
     toFirstPage: 'Go to the overview',
+    notSavedYet: 'Your session had ended, so this was not saved. Try again.',
     leaveTitle: 'Discard what you typed?',
     leaveHint: 'It has not been saved.',
     stay: 'Keep editing',
@@ -92,6 +93,8 @@ export const commonTexts = defineTexts({
     crashedHint: 'Ricaricala. Quello che avevi già salvato è al sicuro.',
     reload: 'Ricarica',
     toFirstPage: 'Vai alla panoramica',
+    notSavedYet:
+      'La sessione era terminata e non è stato salvato nulla. Riprova.',
     leaveTitle: 'Scartare quello che hai scritto?',
     leaveHint: 'Non è stato salvato.',
     stay: 'Continua a scrivere',

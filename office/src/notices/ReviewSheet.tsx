@@ -1,7 +1,7 @@
 import type { NoticePreview } from '@arengo/contract/events';
 import { Button } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { flushSync } from 'react-dom';
 import { Row } from '../components/Row';
 import { Sheet } from '../components/Sheet';
@@ -20,6 +20,7 @@ interface ReviewSheetProps {
   onClose(): void;
   /** Shows it in the form behind, where it can be mended. */
   onFailure(failure: Error): unknown;
+  children?: ReactNode;
 }
 
 /** The last look at what saving a form will send. */
@@ -29,6 +30,7 @@ export function ReviewSheet({
   review,
   onClose,
   onFailure,
+  children,
 }: ReviewSheetProps): ReactElement {
   const t = useTexts(commonTexts);
   const { mutate, isPending } = useMutation({
@@ -41,6 +43,7 @@ export function ReviewSheet({
   });
   return (
     <Sheet title={title} onClose={() => isPending || onClose()}>
+      {children}
       <NoticeSample notice={review.notice} />
       <Row justify="flex-end" wrap>
         <Button color="secondary" disabled={isPending} onClick={onClose}>

@@ -78,7 +78,10 @@ export const theme = createTheme({
     MuiOutlinedInput: {
       styleOverrides: {
         root: { borderRadius: radii.input, backgroundColor: colors.fill },
-        input: { padding: '12px 14px' },
+        input: {
+          padding: '12px 14px',
+          '&::placeholder': { color: colors.muted, opacity: 1 },
+        },
         multiline: { padding: '12px 14px', textarea: { padding: 0 } },
         notchedOutline: { borderColor: colors.border },
       },

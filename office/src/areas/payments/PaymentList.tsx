@@ -50,7 +50,9 @@ function Status({ payment }: { payment: ListedPayment }): ReactElement {
     <Stack spacing={0.75} sx={{ maxWidth: 240, alignItems: 'flex-start' }}>
       <Badge tone="bad">{t.refundFailed}</Badge>
       <Typography variant="body2" color="textSecondary">
-        {payment.refund_error} {t.reference(payment.id)}
+        {t.technicalDetail} <span lang="en">{payment.refund_error}</span>
+        <br />
+        {t.reference(payment.id)}
       </Typography>
       <ActionButton size="small" run={retry}>
         {t.retry}
@@ -78,6 +80,7 @@ export function PaymentList(
     {
       heading: t.date,
       minor: true,
+      width: 160,
       cell: (payment) => format.instant(payment.created_at, 'fullTime'),
     },
     ...(query.user_id ? [] : [payer]),
