@@ -32,6 +32,10 @@ export const colors = {
   bad: '#C21F2E',
   badTint: '#FDE8EA',
   infoTint: '#EEEBFF',
+
+  /** The scanner's ground, and its verdict between green and red. */
+  night: '#1B1B21',
+  amber: '#FFB627',
 };
 export type ColorName = keyof typeof colors;
 

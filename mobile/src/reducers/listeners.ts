@@ -1,4 +1,5 @@
 import { accountsListeners } from './accounts.listeners';
+import { doorListeners } from './door.listeners';
 import { languageListeners } from './language.listeners';
 import { offlineListeners } from './offline.listeners';
 import { sessionListeners } from './session.listeners';
@@ -11,4 +12,5 @@ export const LISTENERS: ((listen: Listen) => void)[] = [
   offlineListeners,
   sharedFilesListeners,
   languageListeners,
+  doorListeners,
 ];

@@ -1,1 +1,150 @@
-export const door = {};
+export const door = {
+  title: 'Staff scanner',
+  ofBooked: 'of {{booked}} checked in',
+  capacity: 'Capacity {{capacity}}',
+  toSync: '{{waiting}} to sync',
+  scanNext: 'Scan next',
+  undo: 'Undo',
+  undone: 'Check-in undone',
+  checkedInAt: 'Checked in at {{time}}',
+  alreadyAt: 'Already checked in at {{time}}',
+  scannedBy: 'Scanned by {{name}}',
+  decidedAlone: 'Offline · list updated {{ago}}',
+  reference: 'Ref. {{reference}}',
+  nameUnknown: 'Name not known',
+  notRecorded: 'This scan was not recorded',
+  storageFull: 'This phone could not save. Free some space.',
+  results: {
+    admitted: 'Checked in',
+    unverified: 'Unverified',
+    already_checked_in: 'Already checked in',
+    cancelled: 'Cancelled',
+    not_paid: 'Not paid',
+    wrong_event: 'Another event',
+    unknown_code: 'Unknown code',
+    no_ticket: 'No ticket',
+    event_cancelled: 'Event cancelled',
+  },
+  advice: {
+    cancelled: 'This ticket is no longer valid.',
+    not_paid: 'The payment has not been confirmed.',
+    wrong_event: 'This ticket is for “{{title}}”.',
+    unknown_code: 'No ticket or card has this code. Try Find by name.',
+    no_ticket: 'This card’s holder has not booked this event.',
+    event_cancelled: 'Nobody can be checked in.',
+  },
+  amber: {
+    title: 'Can’t tell offline',
+    notListed:
+      'This code is not on the saved list. It may be a late booking, and is checked at the next sync.',
+    noList:
+      'This phone doesn’t have the whole list. The code is checked at the next sync.',
+    letIn: 'Let in, unverified',
+    turnAway: 'Turn away',
+  },
+  list: {
+    saved: 'List updated {{ago}}',
+    saving: 'Saving the list…',
+    none: 'No list saved: offline scans will be unverified',
+    partial: 'List incomplete: some offline scans will be unverified',
+    tooLarge: 'Over {{limit}} tickets: offline scans will be unverified',
+    slow: 'Weak signal',
+  },
+  camera: {
+    hint: 'Point at a ticket or a membership card',
+    foreign: 'Not an Arengo code',
+    repeat: 'Just scanned. Move it away to scan it again.',
+    torchOn: 'Turn the torch on',
+    torchOff: 'Turn the torch off',
+    offTitle: 'The scanner needs the camera',
+    brokenTitle: 'The camera didn’t start',
+    denied: {
+      message: 'It is used only to read QR codes. No picture is kept or sent.',
+      action: 'Allow the camera',
+    },
+    blocked: {
+      message: 'It is used only to read QR codes. No picture is kept or sent.',
+      action: 'Open system settings',
+    },
+    broken: {
+      message: 'Close any other app that is using it.',
+      action: 'Retry',
+    },
+  },
+  pick: {
+    title: 'Pick your event while you have signal',
+    message:
+      'That saves its list on this phone, so you can go on scanning without a connection.',
+    onThisPhone: 'On this phone',
+    upcoming: 'Upcoming events',
+    today: 'Today',
+    emptyTitle: 'No events to scan',
+    emptyMessage: 'An event appears here as soon as it is published.',
+  },
+  find: {
+    title: 'Find by name',
+    label: 'Name or ticket reference',
+    checkIn: 'Check in',
+    more: 'There may be more. Keep typing to narrow the list.',
+    idle: {
+      title: 'A few letters are enough',
+      message:
+        'If two people share a name, ask for the reference on the ticket or in its email.',
+    },
+    nobody: {
+      title: 'No ticket under that name',
+      message: 'Try the surname alone, or the reference in the ticket’s email.',
+    },
+    noList: {
+      title: 'Can’t search now',
+      message:
+        'This phone doesn’t have the whole list, and the server is out of reach.',
+    },
+  },
+  recent: {
+    title: 'Recent scans',
+    waiting: 'to sync',
+    letInOffline: 'let in offline',
+    thisPerson: 'This person',
+    undoTitle: 'Undo this check-in?',
+    undoMessage:
+      '{{name}} will have to be scanned again. The undo stays on record.',
+    undoConfirm: 'Undo check-in',
+    keep: 'Keep it',
+    emptyTitle: 'No scans yet',
+    emptyMessage: 'Scan a ticket and it appears here, where you can undo it.',
+  },
+  conflicts: {
+    title: 'Conflicts',
+    count_one: '{{count}} conflict',
+    count_other: '{{count}} conflicts',
+    already_checked_in: 'Used twice',
+    cancelled: 'Cancelled meanwhile',
+    standing: 'The check-in that stands',
+    letIn: 'Let in offline',
+    formerStaff: 'Deleted user',
+    waiting_one:
+      '{{count}} scan on this phone has not been checked by the server yet.',
+    waiting_other:
+      '{{count}} scans on this phone have not been checked by the server yet.',
+    emptyTitle: 'No conflicts',
+    emptyMessage:
+      'If a door lets someone in offline on a used, cancelled or unknown code, it shows here after the sync.',
+  },
+  card: {
+    title: 'Verify card',
+    subtitle: 'Checks nobody in',
+    hint: 'Point at a membership card',
+    number: 'No. {{number}}',
+    unknown: 'No membership card has this code.',
+    cannotCheck: 'Can’t check now',
+    active: { title: 'Active', detail: 'Until {{day}}' },
+    coming: { title: 'Not started yet', detail: 'Paid for {{year}}' },
+    expired: { title: 'Expired', detail: 'Ended on {{day}}' },
+    revoked: { title: 'Revoked', detail: 'Membership {{year}}' },
+    ticket: {
+      title: 'This is a ticket',
+      detail: 'Ask for the code on the Card tab.',
+    },
+  },
+};
