@@ -4,6 +4,7 @@ import { languageOf, type Language } from '@arengo/contract/core';
 import { getLocales } from 'expo-localization';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { declareLanguage } from '../helpers/declareLanguage';
 import { en } from './en';
 import { it } from './it';
 
@@ -20,6 +21,7 @@ export function phoneLanguage(): Language {
 }
 
 export const i18n = createInstance();
+i18n.on('languageChanged', declareLanguage);
 
 void i18n.use(initReactI18next).init({
   lng: phoneLanguage(),
