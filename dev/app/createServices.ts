@@ -3,12 +3,18 @@ import type {
   Services,
   ServicesFactory,
 } from '../../mobile/src/services/Services';
+import { fixedApi } from './fixedApi';
 import { localPayments } from './localPayments';
 
 type StandIn = (...needs: Parameters<ServicesFactory>) => Partial<Services>;
 
 /** By the names that ARENGO_STAND_INS takes. */
 const STAND_INS: Record<string, StandIn> = {
+  api: () => fixedApi(),
+  'api-401': () => fixedApi('401'),
+  'api-409': () => fixedApi('409'),
+  'api-429': () => fixedApi('429'),
+  'api-timeout': () => fixedApi('timeout'),
   'payments-succeed': () => ({ payments: localPayments('succeeded') }),
   'payments-decline': () => ({ payments: localPayments('failed') }),
   'payments-pending': () => ({ payments: localPayments('created') }),

@@ -5,6 +5,7 @@ import { keychain } from 'expo-secure-store';
 import { callApi } from '../../src/api/callApi';
 import { signedIn, signedOut } from '../../src/reducers/session.reducer';
 import {
+  aMovement,
   aPost,
   aUser,
   page,
@@ -173,4 +174,19 @@ test('a sign-out that the server did not take is shown, and can’t be tried off
   await app.goOffline();
   await screen.findByText('You need a connection for this.');
   expect(screen.getByLabelText('Sign out')).toBeDisabled();
+});
+
+test('what is on screen, and the movement’s details, are loaded again after sign-in', async () => {
+  const { store, server } = await renderApp({
+    now: '2031-01-01T12:00:00Z',
+    replies: { 'GET /news': page([aPost()]) },
+  });
+  await screen.findByText('News · 2 March 2026');
+  server.replies['GET /movement'] = aMovement({
+    time_zone: 'Pacific/Honolulu',
+  });
+  await act(async () =>
+    store.dispatch(signedIn({ token: 'token', user: giulia })),
+  );
+  await screen.findByText('News · 1 March 2026');
 });

@@ -11,6 +11,7 @@ import {
   typography,
   type TextVariant,
 } from '../../constants';
+import { nameDialogAround } from '../../helpers/nameDialogAround';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import type { Choice } from './Choice';
@@ -70,7 +71,11 @@ export function Select<Value>({
         />
       )}
       renderItem={(item: (typeof items)[number], isChosen) => (
-        <View {...AS_BUTTON} style={styles.item}>
+        <View
+          {...AS_BUTTON}
+          ref={(view) => nameDialogAround(view, label)}
+          style={styles.item}
+        >
           <Text
             variant={variant}
             color={isChosen ? 'primary' : 'text'}

@@ -1,0 +1,86 @@
+import { getMe, signInWithPassword } from '@arengo/contract/accounts';
+import { errorSchema, fillPath, qrKindOf } from '@arengo/contract/core';
+import { getEvent, listEvents } from '@arengo/contract/events';
+import { getCard, listOffers } from '@arengo/contract/membership';
+import { getMovement } from '@arengo/contract/movement';
+import { listNews } from '@arengo/contract/news';
+import {
+  bookTicket,
+  cancelTicket,
+  getTicket,
+  listMyTickets,
+} from '@arengo/contract/tickets';
+import { expect, test } from 'vitest';
+import { fixedApi } from '../app/fixedApi';
+
+const credentials = { body: { login: 'anyone', password: 'anything' } };
+
+function connect(fault?) {
+  const { http, payments } = fixedApi(fault);
+  const send = (endpoint, { params, ...parts } = {}) =>
+    http.send({
+      method: endpoint.method,
+      path: fillPath(endpoint.path, params),
+      headers: {},
+      timeout: 1,
+      ...parts,
+    });
+  const call = async (endpoint, request?) =>
+    endpoint.reply.parse((await send(endpoint, request)).body);
+  return { send, call, payments };
+}
+
+test('signs in, browses and shows a card, in the contract’s shapes', async () => {
+  const { call } = connect();
+  expect((await call(signInWithPassword, credentials)).user).toEqual(
+    await call(getMe),
+  );
+  expect((await call(getMovement)).time_zone).toBe('Europe/Rome');
+  expect(
+    (await call(listNews, { query: { category: 'statement' } })).items,
+  ).toHaveLength(1);
+  expect((await call(listOffers)).items).toHaveLength(1);
+  expect(qrKindOf((await call(getCard)).card.qr_token)).toBe('card');
+});
+
+test('books, pays and cancels', async () => {
+  const { call, payments } = connect();
+  const [free, paid] = (await call(listEvents)).items;
+  const ticket = await call(bookTicket, { params: free });
+  expect(qrKindOf(ticket.qr_token)).toBe('ticket');
+  expect(await call(bookTicket, { params: free })).toEqual(ticket);
+  expect((await call(cancelTicket, { params: ticket })).status).toBe(
+    'cancelled',
+  );
+
+  const held = await call(bookTicket, { params: paid });
+  expect(held.status).toBe('pending_payment');
+  await payments.status((await payments.start('ticket', held.id)).paymentId);
+  expect((await call(getTicket, { params: held })).status).toBe('valid');
+  expect((await call(listMyTickets)).items).toHaveLength(2);
+});
+
+const unknown = { params: { id: crypto.randomUUID() } };
+
+test.each([
+  ['401', getMe, {}, 401, 'session_invalid'],
+  ['409', bookTicket, unknown, 409, 'event_full'],
+  ['429', signInWithPassword, credentials, 429, 'too_many_requests'],
+  [undefined, getEvent, unknown, 404, 'not_found'],
+])(
+  'set to play %s, refuses like the server',
+  async (fault, endpoint, request, status, code) => {
+    const reply = await connect(fault).send(endpoint, request);
+    expect([reply.status, errorSchema.parse(reply.body).code]).toEqual([
+      status,
+      code,
+    ]);
+    expect(reply.headers['retry-after']).toBe(
+      status === 429 ? '900' : undefined,
+    );
+  },
+);
+
+test('plays a timeout', async () => {
+  await expect(connect('timeout').send(listNews)).rejects.toThrow('Timed out');
+});
