@@ -23,8 +23,8 @@ export const usernameSchema = z
   .refine(
     (username) => /^[a-z0-9_]*$/.test(username),
     saying({
-      en: 'Use only the letters a to z, digits and _.',
-      it: 'Usa solo lettere dalla a alla z, cifre e _.',
+      en: 'Use only the letters a to z, digits and underscores.',
+      it: 'Usa solo lettere dalla a alla z, cifre e trattini bassi.',
     }),
   );
 

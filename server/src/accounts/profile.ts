@@ -1,14 +1,13 @@
 import { getMe, updateMe } from '@arengo/contract/accounts';
-import { DrizzleQueryError, and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { readMovement } from '../movement/readMovement';
 import { rememberPreferences } from '../notifications/audience';
 import type { Context } from '../platform/context';
+import { isUniqueViolation } from '../platform/database/violations';
 import { route } from '../platform/http/route';
 import { found } from '../platform/refusal';
 import { usernameTaken } from './openAccount';
 import { consents, users } from './tables';
-
-const UNIQUE_VIOLATION = '23505';
 
 export const getMeRoute = route(getMe, async ({ db }, { caller }) =>
   found(await db.select().from(users).where(eq(users.id, caller.id))),
@@ -36,10 +35,7 @@ async function setMarketingConsent(
 }
 
 function explainClash(thrown: unknown): never {
-  const clashed =
-    thrown instanceof DrizzleQueryError &&
-    (thrown.cause as { code?: string }).code === UNIQUE_VIOLATION;
-  throw clashed ? usernameTaken() : thrown;
+  throw isUniqueViolation(thrown) ? usernameTaken() : thrown;
 }
 
 export const updateMeRoute = route(updateMe, (context, { caller, body }) => {

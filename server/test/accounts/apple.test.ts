@@ -181,7 +181,23 @@ describe('with Apple set up', () => {
   });
 });
 
-describe('without it', () => {
+describe('before Apple’s keys were ever fetched', () => {
+  const stack = stackForSuite();
+
+  test('a failure to get them is not blamed on the token', async () => {
+    const { apple } = stack.standIns;
+    const { nonce } = await ok(stack.visitor.post('/auth/apple/nonce'));
+    const credential = await apple.authorize({ sub: randomUUID(), nonce });
+    const send = () => verdict(stack.visitor.post('/auth/apple', credential));
+
+    apple.isDown = true;
+    expect(await send()).toBe('503 apple_unreachable');
+    apple.isDown = false;
+    expect(await send()).toBe('200');
+  });
+});
+
+describe('with Apple not set up', () => {
   const stack = stackForSuite({ settings: { APPLE_TEAM_ID: '' } });
 
   test('the server says so, and refuses', async () => {

@@ -8,7 +8,7 @@ export const accounts = {
     firstName: 'First name',
     lastName: 'Last name',
     username: 'Username',
-    usernameHint: '3 to 20 letters, digits or _',
+    usernameHint: '3 to 20 letters, digits or underscores.',
   },
   welcome: {
     motto: 'Join. Show up. Take part.',
@@ -19,7 +19,7 @@ export const accounts = {
   },
   signIn: {
     heading: 'Welcome back',
-    lead: 'Your card and your tickets are where you left them.',
+    lead: 'Your card and tickets are waiting.',
   },
   askForCode: {
     send: 'Send the code',
@@ -51,6 +51,7 @@ export const accounts = {
     resendIn: 'You can ask for a new code in {{seconds}} s',
     resent: 'New code requested',
     lockedOut: 'Too many wrong codes',
+    otherWays: 'Other ways to sign in',
   },
   register: {
     title: 'Create an account',

@@ -10,7 +10,7 @@ export const accounts: typeof english = {
     firstName: 'Nome',
     lastName: 'Cognome',
     username: 'Nome utente',
-    usernameHint: 'Da 3 a 20 lettere, cifre o _',
+    usernameHint: 'Da 3 a 20 lettere, cifre o trattini bassi.',
   },
   welcome: {
     motto: 'Iscriviti. Vieni. Partecipa.',
@@ -21,7 +21,7 @@ export const accounts: typeof english = {
   },
   signIn: {
     heading: 'Che bello rivederti',
-    lead: 'La tessera e i biglietti sono dove li hai lasciati.',
+    lead: 'Tessera e biglietti ti aspettano.',
   },
   askForCode: {
     send: 'Invia il codice',
@@ -53,6 +53,7 @@ export const accounts: typeof english = {
     resendIn: 'Puoi chiedere un nuovo codice tra {{seconds}} s',
     resent: 'Nuovo codice richiesto',
     lockedOut: 'Troppi codici errati',
+    otherWays: 'Altri modi per accedere',
   },
   register: {
     title: 'Crea un account',
@@ -73,6 +74,6 @@ export const accounts: typeof english = {
     heading: 'Non ricordi il nome utente?',
     lead: 'Inserisci l’email del tuo account e te lo invieremo.',
     submit: 'Invia il nome utente',
-    sent: 'Se quell’indirizzo ha un account, vi abbiamo inviato il nome utente.',
+    sent: 'Se quell’indirizzo ha un account, il nome utente è in arrivo.',
   },
 };

@@ -2,8 +2,9 @@ import { SHORTEST_PASSWORD } from '@arengo/contract/accounts';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { PasswordField, TextField } from '../../components';
+import { spacing } from '../../constants';
 
 // The inputs that several forms share. Each needs a FormProvider around it.
 
@@ -74,25 +75,34 @@ export function NameFields(): ReactElement {
   const { t } = useTranslation();
   const { control, setFocus } = useFormContext();
   return (
-    <>
-      <TextField
-        control={control}
-        name="first_name"
-        label={t('accounts.fields.firstName')}
-        autoComplete="given-name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        {...returnKeyMoves(() => setFocus('last_name'))}
-      />
-      <TextField
-        control={control}
-        name="last_name"
-        label={t('accounts.fields.lastName')}
-        autoComplete="family-name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        {...returnKeyMoves(() => setFocus('username'))}
-      />
-    </>
+    <View style={styles.names}>
+      <View style={styles.name}>
+        <TextField
+          control={control}
+          name="first_name"
+          label={t('accounts.fields.firstName')}
+          autoComplete="given-name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          {...returnKeyMoves(() => setFocus('last_name'))}
+        />
+      </View>
+      <View style={styles.name}>
+        <TextField
+          control={control}
+          name="last_name"
+          label={t('accounts.fields.lastName')}
+          autoComplete="family-name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          {...returnKeyMoves(() => setFocus('username'))}
+        />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  names: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
+  name: { flexGrow: 1, flexBasis: 150 },
+});

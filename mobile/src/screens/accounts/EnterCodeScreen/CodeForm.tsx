@@ -6,8 +6,8 @@ import {
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { describeWait, isApiError } from '../../../api/apiError';
-import { Panel } from '../../../components';
+import { isApiError } from '../../../api/apiError';
+import { Screen } from '../../../components';
 import type { AwaitedCode } from '../../../helpers/awaitedCode';
 import { useAppForm } from '../../../hooks/useAppForm';
 import {
@@ -18,6 +18,7 @@ import {
 import { FormScreen } from '../FormScreen';
 import { Introduction } from '../Introduction';
 import { CodeInput } from './CodeInput';
+import { Lockout } from './Lockout';
 import { ResendCode } from './ResendCode';
 import { useCountdown } from './useCountdown';
 import { codeFormSchema, useRedeemCode } from './useRedeemCode';
@@ -64,12 +65,19 @@ export function CodeForm({ awaited }: { awaited: AwaitedCode }): ReactElement {
     else submit();
   }
 
+  if (lockoutSeconds > 0) {
+    return (
+      <Screen title={t('accounts.code.title')}>
+        <Lockout seconds={lockoutSeconds} />
+      </Screen>
+    );
+  }
+
   return (
     <FormScreen
       title={t('accounts.code.title')}
       form={form}
       submitLabel={t(`accounts.code.confirm.${purpose}`)}
-      disabled={lockoutSeconds > 0}
     >
       <Introduction
         heading={t('accounts.code.heading')}
@@ -80,28 +88,17 @@ export function CodeForm({ awaited }: { awaited: AwaitedCode }): ReactElement {
           { email, minutes: CODE_LIFETIME_MINUTES },
         )}
       />
-      {lockoutSeconds > 0 ? (
-        <Panel
-          tone="bad"
-          icon="time-outline"
-          title={t('accounts.code.lockedOut')}
-          message={describeWait(lockoutSeconds)}
-        />
-      ) : (
-        <>
-          <CodeInput
-            ref={ref}
-            code={value}
-            error={error?.message}
-            onChange={enter}
-          />
-          {purpose === 'reset' && (
-            <NewPasswordField {...returnKeySubmits(submit)} />
-          )}
-          {needsUsername && <UsernameField {...returnKeySubmits(submit)} />}
-          <ResendCode awaited={awaited} onSent={() => enter('')} />
-        </>
+      <CodeInput
+        ref={ref}
+        code={value}
+        error={error?.message}
+        onChange={enter}
+      />
+      {purpose === 'reset' && (
+        <NewPasswordField {...returnKeySubmits(submit)} />
       )}
+      {needsUsername && <UsernameField {...returnKeySubmits(submit)} />}
+      <ResendCode awaited={awaited} onSent={() => enter('')} />
     </FormScreen>
   );
 }
