@@ -15,6 +15,8 @@ export interface BookingState {
   now: number;
   /** The one that holds the person's seat. */
   ticket?: Ticket;
+  /** The one that the person lost when the event was cancelled. */
+  lostTicket?: Ticket;
   /** What keeps someone without a ticket from booking. */
   obstacle?: BookingObstacle;
   membership: CardState;
@@ -28,9 +30,12 @@ export function useBookingState(
 ): BookingState {
   const user = useUser();
   const membership = useCard();
-  const held = useMyTickets().ticketFor(id);
+  const { tickets, ticketFor } = useMyTickets();
+  const held = ticketFor(id);
   const now = useTicketClock(held);
-  const ticket = held && holdsSeat(held, now) ? held : undefined;
+  // The news of a cancellation may reach the event before the ticket.
+  const isOff = event?.status === 'cancelled';
+  const ticket = held && !isOff && holdsSeat(held, now) ? held : undefined;
 
   // A visitor, or someone whose card has not loaded, may well be a member.
   const mayBeMember = membership.isMember || !membership.query.currentData;
@@ -44,6 +49,10 @@ export function useBookingState(
   return {
     now,
     ticket,
+    lostTicket: tickets.find(
+      ({ event_id, release_cause }) =>
+        event_id === id && release_cause === 'event_cancelled',
+    ),
     obstacle,
     membership,
     isWaitingForSeat: seatRequest.currentData?.asked ?? false,

@@ -1,5 +1,4 @@
 import type { MovementEvent } from '@arengo/contract/events';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEventsInfiniteQuery } from '../../../api/events.api';
@@ -8,14 +7,12 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useMyTickets } from '../../../hooks/useMyTickets';
 import { useNow } from '../../../hooks/useNow';
 import { capitalized } from '../../../utils/capitalized';
-import { periodOf } from '../../../utils/events';
-import { EventBadges } from './EventBadges';
-import { EventCard } from './EventCard';
+import { hasEnded, periodOf } from '../../../utils/events';
 import { EventFilters, type EventFilter } from './EventFilters';
+import { ListedEvent } from './ListedEvent';
 
 export function UpcomingEvents(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat();
   const now = useNow();
   const [filter, setFilter] = useState<EventFilter>({});
@@ -35,14 +32,11 @@ export function UpcomingEvents(): ReactElement {
     <PagedList
       query={events}
       header={<EventFilters value={filter} onChange={setFilter} />}
+      // A saved list may be weeks old.
+      arrange={(loaded) => loaded.filter((event) => !hasEnded(event, now))}
       sectionOf={sectionOf}
       renderItem={(event) => (
-        <EventCard
-          event={event}
-          onPress={() => navigation.navigate('EventDetail', { id: event.id })}
-        >
-          <EventBadges event={event} ticket={ticketFor(event.id)} now={now} />
-        </EventCard>
+        <ListedEvent event={event} ticket={ticketFor(event.id)} now={now} />
       )}
       empty={
         <EmptyState

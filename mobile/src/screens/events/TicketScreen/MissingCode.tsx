@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Text } from '../../../components';
-import { useFormat } from '../../../hooks/useFormat';
-import { awaitsRefund, ticketStanding } from '../../../utils/tickets';
+import { ticketStanding } from '../../../utils/tickets';
 import { HoldCountdown } from '../HoldCountdown';
+import { RefundNote } from '../RefundNote';
 import { styles } from './styles';
 
 interface Props {
@@ -32,10 +32,8 @@ function causeOf(ticket: Ticket, now: number): keyof typeof LOOKS {
 /** Takes the code's place on a ticket that would not admit anyone, and says why. */
 export function MissingCode({ ticket, now }: Props): ReactElement {
   const { t } = useTranslation();
-  const amount = useFormat().money(ticket.price_cents);
   const cause = causeOf(ticket, now);
   const reason = cause === 'event_cancelled' && ticket.event.cancel_reason;
-  const isRefunded = ticket.status === 'refunded';
 
   return (
     <View style={styles.missing}>
@@ -49,11 +47,7 @@ export function MissingCode({ ticket, now }: Props): ReactElement {
       {cause === 'pending_payment' && ticket.hold_expires_at ? (
         <HoldCountdown until={ticket.hold_expires_at} />
       ) : null}
-      {(isRefunded || awaitsRefund(ticket)) && (
-        <Text variant="bodyStrong" color="good" centered>
-          {t(`events.ticket.refund.${isRefunded ? 'done' : 'due'}`, { amount })}
-        </Text>
-      )}
+      <RefundNote ticket={ticket} variant="bodyStrong" color="good" centered />
     </View>
   );
 }

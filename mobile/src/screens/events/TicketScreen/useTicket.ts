@@ -1,5 +1,6 @@
 import type { Ticket } from '@arengo/contract/tickets';
 import { SECOND } from '@arengo/contract/time';
+import { receivedAtOf } from '../../../api/receivedAtOf';
 import { useTicketQuery } from '../../../api/tickets.api';
 import { useIsOnline } from '../../../hooks/useConnection';
 import { useIsOnShow } from '../../../hooks/useIsOnShow';
@@ -30,11 +31,13 @@ export function useTicket(id: string): ShownQuery<Ticket> {
     { params: { id } },
     { pollingInterval: isWatching ? POLL_INTERVAL : 0 },
   );
-  if (!listed) return query;
+  // Offline the ticket's own request fails before the saved list has been read.
+  if (!listed)
+    return { ...query, isFetching: query.isFetching || mine.query.isFetching };
 
   const fulfilledTimeStamp = Math.max(
-    query.fulfilledTimeStamp ?? 0,
-    mine.query.fulfilledTimeStamp ?? 0,
+    receivedAtOf(query),
+    receivedAtOf(mine.query),
   );
   return { ...query, currentData: listed, fulfilledTimeStamp };
 }

@@ -1,5 +1,6 @@
 import type { Ticket } from '@arengo/contract/tickets';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
@@ -10,6 +11,7 @@ import {
 } from '../../../utils/events';
 import { ChangedBadge } from '../ChangedBadge';
 import { TicketBadge } from '../TicketBadge';
+import { EventCard } from './EventCard';
 
 interface Props {
   event: EventOutline;
@@ -17,7 +19,22 @@ interface Props {
   now: number;
 }
 
-export function EventBadges({ event, ticket, now }: Props): ReactElement {
+export const ListedEvent = memo(function ListedEvent(
+  props: Props,
+): ReactElement {
+  const navigation = useNavigation();
+  const { event } = props;
+  return (
+    <EventCard
+      event={event}
+      onPress={() => navigation.navigate('EventDetail', { id: event.id })}
+    >
+      <Badges {...props} />
+    </EventCard>
+  );
+});
+
+function Badges({ event, ticket, now }: Props): ReactElement {
   const { t } = useTranslation();
   if (event.status === 'cancelled')
     return <Badge tone="bad" label={t('events.badges.cancelled')} />;
@@ -45,10 +62,13 @@ function Terms({ event }: { event: EventOutline }): ReactElement {
   return (
     <>
       {members_only && <Badge tone="info" label={t('events.badges.members')} />}
-      <Badge
-        label={price_cents ? format.money(price_cents) : t('events.free')}
-      />
-      {seats_left === 0 && <Badge tone="bad" label={t('events.badges.full')} />}
+      {seats_left === 0 ? (
+        <Badge tone="bad" label={t('events.badges.full')} />
+      ) : (
+        <Badge
+          label={price_cents ? format.money(price_cents) : t('events.free')}
+        />
+      )}
       {seats_left && isNearlyFull(event) ? (
         <Badge
           tone="warn"
