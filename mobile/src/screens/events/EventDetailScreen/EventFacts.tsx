@@ -6,6 +6,7 @@ import { Icon, ProgressBar, Text, type IconName } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { capitalized } from '../../../utils/capitalized';
 import { hasStarted } from '../../../utils/events';
+import { useOtherYear } from '../useOtherYear';
 import type { PartProps } from './PartProps';
 import { styles } from './styles';
 
@@ -15,7 +16,7 @@ export function EventFacts({ event, booking }: PartProps): ReactElement {
     event.status === 'published' && !hasStarted(event, booking.now);
   return (
     <View style={styles.facts}>
-      <When event={event} booking={booking} />
+      <When event={event} />
       <Fact
         icon="location-outline"
         title={event.venue}
@@ -26,22 +27,19 @@ export function EventFacts({ event, booking }: PartProps): ReactElement {
   );
 }
 
-function When({ event, booking }: PartProps): ReactElement {
+function When({ event }: Pick<PartProps, 'event'>): ReactElement {
   const { t } = useTranslation();
   const { instant, timeZone } = useFormat();
   const { starts_at, ends_at } = event;
-  const day = dayOf(starts_at, timeZone);
-  const year = day.slice(0, 4);
+  const year = useOtherYear(starts_at);
   const date = capitalized(instant(starts_at, 'weekdayDateLong'));
   const start = instant(starts_at, 'time');
   return (
     <Fact
       icon="calendar-outline"
-      title={
-        dayOf(booking.now, timeZone).startsWith(year) ? date : `${date} ${year}`
-      }
+      title={year ? `${date} ${year}` : date}
       detail={
-        day === dayOf(ends_at, timeZone)
+        dayOf(starts_at, timeZone) === dayOf(ends_at, timeZone)
           ? `${start} – ${instant(ends_at, 'time')}`
           : t('events.fromUntil', {
               start,

@@ -5,6 +5,7 @@ import { Card, Eyebrow, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { capitalized } from '../../../utils/capitalized';
 import type { EventOutline } from '../../../utils/events';
+import { useOtherYear } from '../useOtherYear';
 import { styles } from './styles';
 
 interface Props {
@@ -18,6 +19,7 @@ export function EventCard({ event, onPress, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { instant } = useFormat();
   const { starts_at } = event;
+  const year = useOtherYear(starts_at);
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -28,6 +30,11 @@ export function EventCard({ event, onPress, children }: Props): ReactElement {
         <Text variant="title" color="primary">
           {instant(starts_at, 'dayNumber')}
         </Text>
+        {year ? (
+          <Text variant="caption" color="primary">
+            {year}
+          </Text>
+        ) : null}
       </View>
       <View style={styles.words}>
         <Eyebrow>{t(`events.types.${event.type}`)}</Eyebrow>
