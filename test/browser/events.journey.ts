@@ -11,8 +11,15 @@ import {
 } from '@arengo/test/events';
 import { join } from '@arengo/test/payments';
 import { expect, expectAccessible, ok, test } from '@arengo/test/playwright';
+import {
+  button,
+  entryCode,
+  payAtBank,
+  shown,
+  signIn,
+  tap,
+} from '@arengo/test/steps';
 import { readFile } from 'node:fs/promises';
-import { button, entryCode, payAtBank, shown, tap } from './steps';
 
 test.use({ stackOptions: { demoContent: false, now: '2027-03-04T08:00:00Z' } });
 
@@ -150,10 +157,7 @@ test('a visitor filters the list, signs in to book, and finds the event and the 
 
   await cards.click();
   await tap(page, 'Book');
-  await tap(page, 'Email and password');
-  await page.getByRole('textbox', { name: /^Email/ }).fill(email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(password);
-  await tap(page, 'Sign in');
+  await signIn(page, email, password);
   await tap(page, 'Book');
   await expect(entryCode(page)).toBeVisible();
 

@@ -50,14 +50,14 @@ test.each([
   [
     'members only, with a card',
     members,
-    { card: aCard({ year: 2027 }) },
+    { card: aCard(2027) },
     /2027 card lets you/,
     'Book',
   ],
   [
     'members only, with last year’s card',
     members,
-    { card: aCard({ year: 2026 }) },
+    { card: aCard(2026) },
     /2026 card has expired/,
     'Join to book',
   ],
@@ -105,7 +105,9 @@ test.each([
 });
 
 test('a revoked member is not invited to join', async () => {
-  await openEvent(anEvent(members), { card: aCard({ status: 'revoked' }) });
+  await openEvent(anEvent(members), {
+    card: aCard(2027, { status: 'revoked' }),
+  });
   await screen.findByText(/has been revoked/);
   expect(await button('Book')).toBeDisabled();
 });
