@@ -122,4 +122,13 @@ describe('the demo content', () => {
     expect(usernames).toContain('member');
     expect(usernames).not.toContain('supporter');
   });
+
+  test('has paid tickets that the stand-in bank could refund', async () => {
+    const paid =
+      await stack.query`select id from payments where purpose = 'ticket'`;
+    const { ledger } = stack.standIns.payments;
+    expect(new Set(paid.map(({ id }) => ledger.find(id)?.status))).toEqual(
+      new Set(['paid']),
+    );
+  });
 });

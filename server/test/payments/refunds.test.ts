@@ -71,6 +71,33 @@ test('an admin can retry an owed refund at once, but can’t refund what is not 
   expect((await retry(fee)).status).toBe('succeeded');
 });
 
+test('a refund that the operator made at the bank is recorded', async () => {
+  const payer = await payerOn(stack);
+  const fee = await pay(stack, payer, 'membership', payer.membership.id);
+  const { ledger } = gateway();
+  ledger.save({ ...ledger.find(fee.id), status: 'refunded' });
+  await settle(stack, fee);
+  expect(await payer.statusOf(fee)).toBe('refunded');
+});
+
+test('a fee paid at the desk and online at the same moment is kept once', async () => {
+  const admin = await stack.person({ roles: ['admin'] });
+  for (let round = 0; round < 10; round += 1) {
+    const { user, membership, start } = await payerOn(stack);
+    const payment = await ok(start());
+    await Promise.all([
+      settle(stack, payment),
+      admin.post(`/admin/people/${user.id}/memberships`, {
+        year: membership.year,
+      }),
+    ]);
+    await stack.catchUp();
+    expect(
+      await stack.query`select from payments where user_id = ${user.id} and status = 'succeeded'`,
+    ).toHaveLength(1);
+  }
+});
+
 test('money that arrives after its payer’s account is gone goes back', async () => {
   const payer = await payerOn(stack);
   const payment = await ok(payer.start());

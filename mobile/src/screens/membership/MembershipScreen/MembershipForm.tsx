@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useRequestMembershipMutation } from '../../../api/membership.api';
 import {
   Button,
@@ -95,7 +96,7 @@ export function MembershipForm({
         name="city"
         label={t('membership.form.city')}
         autoCapitalize="words"
-        autoComplete="postal-address-locality"
+        autoComplete={Platform.select({ android: 'postal-address-locality' })}
         textContentType="addressCity"
         returnKeyType="next"
         submitBehavior="submit"
