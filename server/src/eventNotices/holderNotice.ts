@@ -16,13 +16,16 @@ import type { Context } from '../platform/context';
 import type { Booking } from '../tickets/readTickets';
 import { tickets } from '../tickets/tables';
 import { hasLiveTicket, isIssued } from '../tickets/ticketStates';
-import { toldChanges } from './tables';
+import { gathersEdits } from './sendings';
+import { eventSendings, toldChanges } from './tables';
 
 /** One person's notice about a ticket, with the facts as they are at this moment. */
 export interface Facts<Details = unknown> extends Addressed<Details>, Booking {
   holder: Pick<UserRow, keyof typeof holderColumns>;
   /** When and where the holder believes the event is. */
   told: TimeAndPlace;
+  /** When and where it is, leaving out edits so fresh that they may yet be undone. */
+  settled: TimeAndPlace;
   /** Whether this or a later ticket gives the person a seat. */
   hasSeat: boolean;
   now: Date;
@@ -53,18 +56,21 @@ async function readFacts<Details>(
   { db, clock, settings }: Context,
   batch: Addressed<Details>[],
 ): Promise<(Facts<Details> | undefined)[]> {
+  const moment = { now: clock.now(), timeZone: settings.TIME_ZONE };
   const rows = await db
     .select({
       ticket: tickets,
       event: eventOutline,
       holder: holderColumns,
       told: lastTold,
+      beforeEdits: eventSendings.before_edits,
       hasSeat: hasLiveTicket(users.id, events.id),
     })
     .from(tickets)
     .innerJoin(events, eq(events.id, tickets.event_id))
     .innerJoin(users, eq(users.id, tickets.user_id))
     .leftJoin(toldChanges, eq(toldChanges.ticket_id, tickets.id))
+    .leftJoin(eventSendings, gathersEdits(events.id, moment.now))
     .where(
       inArray(
         tickets.id,
@@ -72,12 +78,17 @@ async function readFacts<Details>(
       ),
     );
   const byTicket = new Map(rows.map((row) => [row.ticket.id, row]));
-  const moment = { now: clock.now(), timeZone: settings.TIME_ZONE };
   return batch.map((notice) => {
     const row = byTicket.get(notice.subjectId);
     if (!row) return undefined;
-    const told = row.told ?? timeAndPlaceOf(row.event);
-    return { ...notice, ...row, ...moment, told };
+    const current = timeAndPlaceOf(row.event);
+    return {
+      ...notice,
+      ...row,
+      ...moment,
+      told: row.told ?? current,
+      settled: row.beforeEdits?.plan ?? current,
+    };
   });
 }
 

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, after } from '@arengo/contract/time';
-import { and, eq, gt, isNull, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, isNull } from 'drizzle-orm';
 import { hasMoved, timeAndPlaceOf } from '../events/showEvent';
 import type { EventRow } from '../events/tables';
 import type { Context } from '../platform/context';
@@ -7,23 +7,11 @@ import { tickets } from '../tickets/tables';
 import { holdersOf, notifyAboutTickets } from './holderNotice';
 import { eventChanged, wordChange } from './kinds/eventChanged';
 import { startsBy } from './nearness';
-import { recordSending } from './recordSending';
+import { gathersEdits, recordSending } from './sendings';
 import { eventSendings } from './tables';
 
 const GATHER_EDITS_MS = 2 * MINUTE;
 const TOO_NEAR_TO_WAIT_MS = 3 * HOUR;
-
-/** A condition on `eventSendings`: the event's change notice, while it waits for further edits. */
-export function gathersEdits(
-  eventId: string | SQLWrapper,
-  now: Date,
-): SQL | undefined {
-  return and(
-    eq(eventSendings.event_id, eventId),
-    eq(eventSendings.kind, 'event_changed'),
-    gt(eventSendings.send_at, now),
-  );
-}
 
 /** Schedules the notice of a locked event's move, and returns what else the move changes in its row. */
 export async function recordMove(

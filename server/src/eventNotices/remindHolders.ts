@@ -9,7 +9,7 @@ import type { Sweep } from '../platform/sweeps';
 import { tickets } from '../tickets/tables';
 import { holdersOf, notifyAboutTickets } from './holderNotice';
 import { eventReminder } from './kinds/eventReminder';
-import { gathersEdits } from './recordMove';
+import { gathersEdits } from './sendings';
 import { eventSendings } from './tables';
 
 // The earliest reminder is a week ahead by the wall clock, which summer time can stretch.

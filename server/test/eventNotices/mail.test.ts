@@ -117,3 +117,20 @@ test('a confirmation delayed into a mistaken edit does not pass the mistake on',
     { location: 'Sala Verde, Torino' },
   ]);
 });
+
+test('the e-mail of a change is not lost to a mistaken edit that follows it', async () => {
+  const event = await publish();
+  const ada = await holder(event);
+  stack.standIns.mail.refuseWith = 451;
+  await editEvent(event, { venue: 'Sala Blu' });
+  await stack.advance(2 * MINUTE);
+  await editEvent(event, { venue: 'Sala Rossa' });
+  stack.standIns.mail.refuseWith = undefined;
+  await stack.advance(MINUTE);
+  await editEvent(event, { venue: 'Sala Blu' });
+  await stack.advance(5 * MINUTE);
+  expect((await entriesOf(ada)).map(({ location }) => location)).toEqual([
+    'Sala Verde, Torino',
+    'Sala Blu, Torino',
+  ]);
+});

@@ -48,6 +48,9 @@ export class Model {
   get isOpen() {
     return !this.cancelled && this.now < this.plan.start;
   }
+  get settledPlan() {
+    return this.changeDueAt > this.now ? this.beforeEdits : this.plan;
+  }
   get isFull() {
     return this.holders.length >= this.seats;
   }
@@ -94,7 +97,7 @@ export class Model {
     if (this.cancelled) return false;
     if (this.changeDueAt === undefined) {
       this.changeDueAt = this.now + 2;
-      this.beforeEdits = { start: was.start, remindedTo: this.remindedTo };
+      this.beforeEdits = { ...was, remindedTo: this.remindedTo };
     }
     const { start, remindedTo } = this.beforeEdits;
     if (Math.min(start, was.start, plan.start) - this.now <= 180)
@@ -148,7 +151,7 @@ export class Model {
       () =>
         person.ticket === ticket &&
         this.now < uselessFrom &&
-        changed.every((fact) => this.plan[fact] === plan[fact]),
+        changed.every((fact) => this.settledPlan[fact] === plan[fact]),
     );
   }
 

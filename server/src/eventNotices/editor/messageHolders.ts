@@ -5,7 +5,7 @@ import { lockEvent } from '../../events/findEvent';
 import { route } from '../../platform/http/route';
 import { holdersOf, notifyAboutTickets } from '../holderNotice';
 import { eventMessage, wordMessage } from '../kinds/eventMessage';
-import { recordSending } from '../recordSending';
+import { recordSending } from '../sendings';
 import { eventSendings } from '../tables';
 
 export const messageHoldersRoute = route(

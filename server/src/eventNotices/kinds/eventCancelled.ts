@@ -6,7 +6,7 @@ import { isAmong } from '../../tickets/ticketStates';
 import { eventMail } from '../eventMail';
 import { defineHolderNotice, notifyAboutTickets } from '../holderNotice';
 import { lastEnd } from '../nearness';
-import { recordSending } from '../recordSending';
+import { recordSending } from '../sendings';
 import { paidFor, refundSentence, sentences } from '../sentences';
 
 const TEXTS = {

@@ -81,11 +81,11 @@ export function wordChange(
 
 /** A later change of place doesn't outdate this one's new time, nor the other way round. */
 function isNews(facts: Facts<Sent>): boolean {
-  const { details, told, event, format, now } = facts;
-  const current = timeAndPlaceOf(event);
-  if (!details) return hasMoved(told, current) && lastEnd(facts) > now;
+  const { details, told, settled, event, format, now } = facts;
+  if (!details)
+    return hasMoved(told, timeAndPlaceOf(event)) && lastEnd(facts) > now;
   const said = changesBetween(details.was, details.now, format);
-  const since = changesBetween(details.now, current, format);
+  const since = changesBetween(details.now, settled, format);
   return !(said.time && since.time) && !(said.place && since.place);
 }
 

@@ -5,7 +5,7 @@ import { currentYear } from '../../membership/isMember';
 import { defineBroadcast, type Announcement } from '../../notifications/kinds';
 import { broadcast } from '../../notifications/notify';
 import type { Context } from '../../platform/context';
-import { recordSending } from '../recordSending';
+import { recordSending } from '../sendings';
 
 function headline({ type, region }: NewEvent): Localized {
   if (type === 'congress') return { en: 'New congress', it: 'Nuovo congresso' };

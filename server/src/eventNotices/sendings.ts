@@ -1,3 +1,4 @@
+import { and, eq, gt, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { readerOf, type Reader, type Wording } from '../notifications/kinds';
 import type { Context } from '../platform/context';
 import { found } from '../platform/refusal';
@@ -29,4 +30,16 @@ export async function recordSending(
       .onConflictDoUpdate({ target: eventSendings.id, set: content })
       .returning({ id: eventSendings.id }),
   ).id;
+}
+
+/** A condition on `eventSendings`: the event's change notice, while it waits for further edits. */
+export function gathersEdits(
+  eventId: string | SQLWrapper,
+  now: Date,
+): SQL | undefined {
+  return and(
+    eq(eventSendings.event_id, eventId),
+    eq(eventSendings.kind, 'event_changed'),
+    gt(eventSendings.send_at, now),
+  );
 }
