@@ -41,7 +41,12 @@ export function SearchBox({
       }}
       startAdornment={<IoSearchOutline size={22} aria-hidden />}
       inputProps={{ 'aria-label': label, maxLength: LONGEST_SEARCH }}
-      sx={{ flex: '0 1 340px', ml: 'auto', height: TOUCH_TARGET }}
+      sx={{
+        flex: '1 1 220px',
+        maxWidth: 340,
+        ml: 'auto',
+        height: TOUCH_TARGET,
+      }}
     />
   );
 }

@@ -120,13 +120,10 @@ export function Loaded<Data>({
   children,
 }: LoadedProps<Data>): ReactNode {
   if (fresh && !isFetchedAfterMount) return <LoadingState rows={rows} />;
+  if (isProblem(error, problems.not_found)) return <NotFound />;
   if (data !== undefined) return children(data);
   if (!error) return <LoadingState rows={rows} />;
-  // The only input of a read is the id in the page's address.
-  if (
-    isProblem(error, problems.not_found) ||
-    isProblem(error, problems.invalid_input)
-  )
-    return <NotFound />;
+  // The only input that reaches a read unchecked is the id in the page's address.
+  if (isProblem(error, problems.invalid_input)) return <NotFound />;
   return <ErrorState error={error} onRetry={() => void refetch()} />;
 }

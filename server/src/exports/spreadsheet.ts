@@ -89,6 +89,9 @@ export async function sendSpreadsheet<Row>(
         ),
     },
   });
-  // A failure destroys the stream, on which Fastify logs it and breaks off the download.
-  return pipeline(Readable.from(linesOf(sheet, language)), csv, () => {});
+  // A failure destroys the stream, which breaks off the download.
+  return pipeline(Readable.from(linesOf(sheet, language)), csv, (err) => {
+    const readerLeft = err?.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (err && !readerLeft) context.log.error({ err }, 'export failed');
+  });
 }

@@ -110,3 +110,15 @@ test('a list of several reads has every row once', async () => {
   const [, ...rows] = await linesOf(admin, '/admin/memberships.csv?year=2025');
   expect([rows.length, new Set(rows).size]).toEqual([4500, 4500]);
 });
+
+test('an export that breaks off is logged, and does not pass for a whole file', async () => {
+  await stack.query`alter table memberships rename column fee_cents to broken`;
+  const status = await admin.get('/admin/memberships.csv').then(
+    (reply) => reply.status,
+    () => 'cut off',
+  );
+  await stack.query`alter table memberships rename column broken to fee_cents`;
+
+  expect([500, 'cut off']).toContain(status);
+  expect(stack.logLines.join()).toContain('export failed');
+});

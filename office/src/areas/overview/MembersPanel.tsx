@@ -142,7 +142,7 @@ export function MembersPanel(): ReactElement {
       <Loaded query={query} rows={3}>
         {(counts) => (
           <>
-            <Row spacing={4} wrap>
+            <Row spacing={{ xs: 2, lg: 4 }} wrap>
               {yearFigure(counts.this_year, THIS_YEAR)}
               {yearFigure(counts.last_year, LAST_YEAR)}
               {counts.next_year > 0 && (

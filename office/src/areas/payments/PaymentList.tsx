@@ -80,15 +80,24 @@ export function PaymentList(
     {
       heading: t.date,
       minor: true,
-      width: 160,
-      cell: (payment) => format.instant(payment.created_at, 'fullTime'),
+      width: 124,
+      cell: ({ created_at }) => (
+        <>
+          {format.instant(created_at, 'fullShort')}
+          <Typography variant="body2" color="textSecondary">
+            {format.instant(created_at, 'time')}
+          </Typography>
+        </>
+      ),
     },
     ...(query.user_id ? [] : [payer]),
     {
       heading: t.purpose,
       cell: ({ purpose, subject, provider }) => (
         <>
-          {names.purpose[purpose]} · {subject}
+          {purpose === 'ticket'
+            ? subject
+            : `${names.purpose[purpose]} ${subject}`}
           <Typography variant="body2" color="textSecondary">
             {names.provider[provider]}
           </Typography>
