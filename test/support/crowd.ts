@@ -8,7 +8,11 @@ import { sql } from 'drizzle-orm';
 export function addCrowd(
   db,
   size: number,
-  { platform = sql`'android'`, token = sql`'crowd_' || n`, language = sql`'en'` } = {},
+  {
+    platform = sql`'android'`,
+    token = sql`'crowd_' || n`,
+    language = sql`'en'`,
+  } = {},
 ) {
   return db.execute(sql`
     with crowd as materialized (

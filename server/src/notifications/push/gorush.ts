@@ -65,7 +65,8 @@ function inGroupsOf<Entry>(size: number, entries: Entry[]): Entry[][] {
 async function post(
   settings: Settings,
   items: Item[],
-): Promise<z.infer<typeof replySchema>> {
+  expectedStatus = 200,
+): Promise<unknown> {
   const authorization = settings.PUSH_GATEWAY_AUTHORIZATION;
   const response = await fetch(`${settings.PUSH_GATEWAY_URL}/api/push`, {
     method: 'POST',
@@ -83,9 +84,14 @@ async function post(
     signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
   });
   const reply = await response.text();
-  if (!response.ok)
+  if (response.status !== expectedStatus)
     throw new Error(`The push gateway answered ${response.status}.`);
-  return replySchema.parse(JSON.parse(reply));
+  return JSON.parse(reply);
+}
+
+/** Sends nothing: a gateway that is up and takes our key refuses an empty list with a 400. */
+export async function probePushGateway(settings: Settings): Promise<void> {
+  await post(settings, [], 400);
 }
 
 async function request(
@@ -93,9 +99,9 @@ async function request(
   items: Item[],
 ): Promise<[Device, Fault][]> {
   const devices = items.flatMap((item) => item.devices);
-  const reply = await post(settings, items).catch((err: unknown) =>
-    log.warn({ err }, 'push gateway failed'),
-  );
+  const reply = await post(settings, items)
+    .then(replySchema.parse)
+    .catch((err: unknown) => log.warn({ err }, 'push gateway failed'));
   if (!reply) return devices.map((device) => [device, 'passing']);
   if (reply.counts === 0) {
     log.warn(
