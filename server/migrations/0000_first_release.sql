@@ -113,6 +113,41 @@ CREATE TABLE "audit_entries" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"candidacy_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"stored_name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "candidacies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"election_type" text,
+	"constituency" text DEFAULT '' NOT NULL,
+	"motivation" text DEFAULT '' NOT NULL,
+	"bio" text DEFAULT '' NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"reviewer_note" text,
+	"submitted_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "candidacy_steps" (
+	"candidacy_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"status" text NOT NULL,
+	"note" text,
+	"reviewer_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "candidacy_steps_candidacy_id_number_pk" PRIMARY KEY("candidacy_id","number")
+);
+--> statement-breakpoint
 CREATE TABLE "holder_changes" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"changed_in" bigint NOT NULL
@@ -368,6 +403,10 @@ ALTER TABLE "mailed_codes" ADD CONSTRAINT "mailed_codes_registration_id_registra
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_candidacy_id_candidacies_id_fk" FOREIGN KEY ("candidacy_id") REFERENCES "public"."candidacies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidacies" ADD CONSTRAINT "candidacies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidacy_steps" ADD CONSTRAINT "candidacy_steps_candidacy_id_candidacies_id_fk" FOREIGN KEY ("candidacy_id") REFERENCES "public"."candidacies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "candidacy_steps" ADD CONSTRAINT "candidacy_steps_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holder_changes" ADD CONSTRAINT "holder_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_card_holder_id_users_id_fk" FOREIGN KEY ("card_holder_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -407,6 +446,13 @@ CREATE INDEX "users_on_team" ON "users" USING btree ("last_name_key","id") WHERE
 CREATE INDEX "users_tax_code_index" ON "users" USING btree ("tax_code");--> statement-breakpoint
 CREATE INDEX "audit_entries_actor_id_index" ON "audit_entries" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "attachments_candidacy_id_index" ON "attachments" USING btree ("candidacy_id");--> statement-breakpoint
+CREATE INDEX "candidacies_user_id_created_at_id_index" ON "candidacies" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "candidacies_by_status" ON "candidacies" USING btree ("status","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "candidacies_by_status_and_election" ON "candidacies" USING btree ("status","election_type","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "candidacies_waiting" ON "candidacies" USING btree ("submitted_at","id") WHERE "candidacies"."status" in ('submitted', 'under_review');--> statement-breakpoint
+CREATE INDEX "candidacies_waiting_by_election" ON "candidacies" USING btree ("election_type","submitted_at","id") WHERE "candidacies"."status" in ('submitted', 'under_review');--> statement-breakpoint
+CREATE INDEX "candidacy_steps_reviewer_id_index" ON "candidacy_steps" USING btree ("reviewer_id");--> statement-breakpoint
 CREATE INDEX "holder_changes_changed_in_index" ON "holder_changes" USING btree ("changed_in");--> statement-breakpoint
 CREATE INDEX "removed_tickets_event_id_changed_in_index" ON "removed_tickets" USING btree ("event_id","changed_in");--> statement-breakpoint
 CREATE INDEX "scans_conflicts" ON "scans" USING btree ("event_id","scanned_at","id") WHERE shown in ('admitted', 'unverified') and result <> 'admitted' and undone_at is null;--> statement-breakpoint
