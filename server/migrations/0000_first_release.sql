@@ -148,6 +148,18 @@ CREATE TABLE "candidacy_steps" (
 	CONSTRAINT "candidacy_steps_candidacy_id_number_pk" PRIMARY KEY("candidacy_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"type" text NOT NULL,
+	"type_rank" integer GENERATED ALWAYS AS (case type when 'statute' then 3 when 'financial_statement' then 2 else 1 end) STORED NOT NULL,
+	"title" text NOT NULL,
+	"year" integer NOT NULL,
+	"stored_name" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "holder_changes" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"changed_in" bigint NOT NULL
@@ -251,13 +263,21 @@ CREATE TABLE "movement" (
 	CONSTRAINT "movement_has_one_row" CHECK ("movement"."only_row")
 );
 --> statement-breakpoint
+CREATE TABLE "news_pictures" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "news_posts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"category" text NOT NULL,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
-	"image_url" text,
-	"published_at" timestamp (3) with time zone NOT NULL
+	"picture_id" uuid,
+	"image_url" text GENERATED ALWAYS AS ('/news/pictures/' || picture_id::text) STORED,
+	"important" boolean DEFAULT false NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "broadcast_ranges" (
@@ -372,6 +392,24 @@ CREATE TABLE "rate_limits" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "support_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" integer GENERATED ALWAYS AS IDENTITY (sequence name "support_messages_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"ticket_id" uuid NOT NULL,
+	"author_role" text NOT NULL,
+	"body" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "support_tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"topic" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "seat_requests" (
 	"event_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -415,6 +453,7 @@ ALTER TABLE "scans" ADD CONSTRAINT "scans_earlier_by_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "event_sendings" ADD CONSTRAINT "event_sendings_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "told_changes" ADD CONSTRAINT "told_changes_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_posts" ADD CONSTRAINT "news_posts_picture_id_news_pictures_id_fk" FOREIGN KEY ("picture_id") REFERENCES "public"."news_pictures"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "broadcast_ranges" ADD CONSTRAINT "broadcast_ranges_broadcast_id_broadcasts_id_fk" FOREIGN KEY ("broadcast_id") REFERENCES "public"."broadcasts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "broadcast_reads" ADD CONSTRAINT "broadcast_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "broadcast_reads" ADD CONSTRAINT "broadcast_reads_broadcast_id_broadcasts_id_fk" FOREIGN KEY ("broadcast_id") REFERENCES "public"."broadcasts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -423,6 +462,8 @@ ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "past_preferences" ADD CONSTRAINT "past_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_ticket_id_support_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."support_tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_requests" ADD CONSTRAINT "seat_requests_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seat_requests" ADD CONSTRAINT "seat_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -453,6 +494,7 @@ CREATE INDEX "candidacies_by_status_and_election" ON "candidacies" USING btree (
 CREATE INDEX "candidacies_waiting" ON "candidacies" USING btree ("submitted_at","id") WHERE "candidacies"."status" in ('submitted', 'under_review');--> statement-breakpoint
 CREATE INDEX "candidacies_waiting_by_election" ON "candidacies" USING btree ("election_type","submitted_at","id") WHERE "candidacies"."status" in ('submitted', 'under_review');--> statement-breakpoint
 CREATE INDEX "candidacy_steps_reviewer_id_index" ON "candidacy_steps" USING btree ("reviewer_id");--> statement-breakpoint
+CREATE INDEX "documents_type_rank_year_published_at_id_index" ON "documents" USING btree ("type_rank","year","published_at","id");--> statement-breakpoint
 CREATE INDEX "holder_changes_changed_in_index" ON "holder_changes" USING btree ("changed_in");--> statement-breakpoint
 CREATE INDEX "removed_tickets_event_id_changed_in_index" ON "removed_tickets" USING btree ("event_id","changed_in");--> statement-breakpoint
 CREATE INDEX "scans_conflicts" ON "scans" USING btree ("event_id","scanned_at","id") WHERE shown in ('admitted', 'unverified') and result <> 'admitted' and undone_at is null;--> statement-breakpoint
@@ -467,6 +509,7 @@ CREATE INDEX "memberships_card_number_index" ON "memberships" USING btree ("card
 CREATE INDEX "memberships_year_status_card_number_index" ON "memberships" USING btree ("year","status","card_number");--> statement-breakpoint
 CREATE INDEX "news_posts_published_at_id_index" ON "news_posts" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "news_posts_category_published_at_id_index" ON "news_posts" USING btree ("category","published_at","id");--> statement-breakpoint
+CREATE INDEX "news_posts_picture_id_index" ON "news_posts" USING btree ("picture_id");--> statement-breakpoint
 CREATE INDEX "broadcast_ranges_due_at_index" ON "broadcast_ranges" USING btree ("due_at") WHERE "broadcast_ranges"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "broadcast_reads_broadcast_id_index" ON "broadcast_reads" USING btree ("broadcast_id");--> statement-breakpoint
 CREATE INDEX "broadcasts_sent_at_id_index" ON "broadcasts" USING btree ("sent_at","id");--> statement-breakpoint
@@ -487,6 +530,9 @@ CREATE INDEX "payments_status_created_at_id_index" ON "payments" USING btree ("s
 CREATE INDEX "payments_refund_owed" ON "payments" USING btree ("created_at","id") WHERE "payments"."status" = 'succeeded' and "payments"."refund_reason" is not null;--> statement-breakpoint
 CREATE INDEX "payments_check_at_index" ON "payments" USING btree ("check_at") WHERE "payments"."check_at" is not null;--> statement-breakpoint
 CREATE INDEX "rate_limits_resets_at_index" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "support_messages_ticket_id_seq_index" ON "support_messages" USING btree ("ticket_id","seq");--> statement-breakpoint
+CREATE INDEX "support_tickets_user_id_last_message_at_id_index" ON "support_tickets" USING btree ("user_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "support_tickets_status_last_message_at_id_index" ON "support_tickets" USING btree ("status","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "seat_requests_user_id_index" ON "seat_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_one_live_per_person" ON "tickets" USING btree ("event_id","user_id") WHERE "tickets"."status" in ('pending_payment', 'valid', 'checked_in');--> statement-breakpoint
 CREATE INDEX "tickets_user_id_event_id_index" ON "tickets" USING btree ("user_id","event_id");--> statement-breakpoint

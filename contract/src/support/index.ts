@@ -1,0 +1,4 @@
+export * from './deskEndpoints';
+export * from './endpoints';
+export * from './problems';
+export * from './supportTicket';
