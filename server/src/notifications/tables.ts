@@ -100,6 +100,9 @@ export const notices = pgTable(
     index()
       .on(table.send_at)
       .where(sql`${table.state} <> 'waiting'`),
+    index('notices_about_threads')
+      .on(table.subject_id)
+      .where(sql`${table.topic} = 'community'`),
   ],
 );
 export type NoticeRow = typeof notices.$inferSelect;
