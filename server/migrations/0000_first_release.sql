@@ -148,6 +148,48 @@ CREATE TABLE "candidacy_steps" (
 	CONSTRAINT "candidacy_steps_candidacy_id_number_pk" PRIMARY KEY("candidacy_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"user_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "posting_times" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"times" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid,
+	"author_id" uuid,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"reported_at" timestamp (3) with time zone,
+	"title" text DEFAULT '' NOT NULL,
+	"image_path" text,
+	"image_ratio" real,
+	"reply_count" integer DEFAULT 0 NOT NULL,
+	"last_activity_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"target_id" uuid NOT NULL,
+	"reporter_id" uuid,
+	"reason" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_target_id_reporter_id_unique" UNIQUE("target_id","reporter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "suspensions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"type" text NOT NULL,
@@ -445,6 +487,14 @@ ALTER TABLE "attachments" ADD CONSTRAINT "attachments_candidacy_id_candidacies_i
 ALTER TABLE "candidacies" ADD CONSTRAINT "candidacies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "candidacy_steps" ADD CONSTRAINT "candidacy_steps_candidacy_id_candidacies_id_fk" FOREIGN KEY ("candidacy_id") REFERENCES "public"."candidacies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "candidacy_steps" ADD CONSTRAINT "candidacy_steps_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posting_times" ADD CONSTRAINT "posting_times_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_thread_id_posts_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_target_id_posts_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suspensions" ADD CONSTRAINT "suspensions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holder_changes" ADD CONSTRAINT "holder_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_card_holder_id_users_id_fk" FOREIGN KEY ("card_holder_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -494,6 +544,13 @@ CREATE INDEX "candidacies_by_status_and_election" ON "candidacies" USING btree (
 CREATE INDEX "candidacies_waiting" ON "candidacies" USING btree ("submitted_at","id") WHERE "candidacies"."status" in ('submitted', 'under_review');--> statement-breakpoint
 CREATE INDEX "candidacies_waiting_by_election" ON "candidacies" USING btree ("election_type","submitted_at","id") WHERE "candidacies"."status" in ('submitted', 'under_review');--> statement-breakpoint
 CREATE INDEX "candidacy_steps_reviewer_id_index" ON "candidacy_steps" USING btree ("reviewer_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "posts_last_activity_at_id_index" ON "posts" USING btree ("last_activity_at","id") WHERE "posts"."thread_id" is null;--> statement-breakpoint
+CREATE INDEX "posts_thread_id_created_at_id_index" ON "posts" USING btree ("thread_id","created_at","id") WHERE "posts"."thread_id" is not null;--> statement-breakpoint
+CREATE INDEX "posts_author_id_thread_id_index" ON "posts" USING btree ("author_id","thread_id");--> statement-breakpoint
+CREATE INDEX "posts_reported_at_id_index" ON "posts" USING btree ("reported_at","id") WHERE "posts"."reported_at" is not null;--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "suspensions_created_at_user_id_index" ON "suspensions" USING btree ("created_at","user_id");--> statement-breakpoint
 CREATE INDEX "documents_type_rank_year_published_at_id_index" ON "documents" USING btree ("type_rank","year","published_at","id");--> statement-breakpoint
 CREATE INDEX "holder_changes_changed_in_index" ON "holder_changes" USING btree ("changed_in");--> statement-breakpoint
 CREATE INDEX "removed_tickets_event_id_changed_in_index" ON "removed_tickets" USING btree ("event_id","changed_in");--> statement-breakpoint
@@ -521,6 +578,7 @@ CREATE INDEX "notices_kind_mail_due_at_index" ON "notices" USING btree ("kind","
 CREATE INDEX "notices_user_id_send_at_id_index" ON "notices" USING btree ("user_id","send_at","id") WHERE "notices"."state" = 'sent';--> statement-breakpoint
 CREATE INDEX "notices_sending_id_index" ON "notices" USING btree ("sending_id") WHERE "notices"."sending_id" is not null;--> statement-breakpoint
 CREATE INDEX "notices_send_at_index" ON "notices" USING btree ("send_at") WHERE "notices"."state" <> 'waiting';--> statement-breakpoint
+CREATE INDEX "notices_about_threads" ON "notices" USING btree ("subject_id") WHERE "notices"."topic" = 'community';--> statement-breakpoint
 CREATE INDEX "past_preferences_until_index" ON "past_preferences" USING btree ("until");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_open_per_ref" ON "payments" USING btree ("ref_id") WHERE "payments"."status" = 'created';--> statement-breakpoint
 CREATE INDEX "payments_ref_id_index" ON "payments" USING btree ("ref_id");--> statement-breakpoint

@@ -1,0 +1,7 @@
+export { browseForPicture as choosePhoto } from './browseForPicture';
+
+export function discardCopy(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
+
+export function forgetPickedPictures(): void {}
