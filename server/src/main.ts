@@ -1,23 +1,27 @@
-import { createServer } from './createServer';
-import { systemClock } from './platform/clock';
-import { connectDatabase } from './platform/database/connection';
-import { createLog } from './platform/log';
-import { SettingsError, readSettings } from './platform/settings';
+#!/usr/bin/env node
+import { program } from 'commander';
+import { check } from './commands/check';
+import { makeAdmin } from './commands/makeAdmin';
+import { reasonOf } from './commands/reasonOf';
+import { serve } from './commands/serve';
+import { VERSION } from './platform/paths';
+import { readSettings, type Settings } from './platform/settings';
 
-try {
-  const settings = readSettings(process.env);
-  const log = createLog(settings);
-  const server = await createServer({
-    settings,
-    log,
-    clock: systemClock,
-    database: connectDatabase(settings, log),
-  });
-  await server.listen();
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => void server.stop());
-} catch (error) {
-  if (!(error instanceof SettingsError)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
+function settings(): Settings {
+  const file = program.opts<{ settings?: string }>().settings;
+  if (file) process.loadEnvFile(file);
+  return readSettings(process.env);
 }
+
+program
+  .name('arengo')
+  .description('The server of Arengo: its API, back office and web app.')
+  .version(VERSION)
+  .option('--settings <file>', 'read settings from this file, where the environment has none')
+  .addHelpText('after', '\nRequired settings: DATABASE_URL, SMTP_URL, MAIL_FROM and PUBLIC_URL.\nThe package’s .env.example lists the others.');
+
+program.command('serve').description('migrate the database, take requests and work the queue').action(() => serve(settings()));
+program.command('admin').argument('<email>').description('make an admin, with a new account if the address has none').action((email: string) => makeAdmin(settings(), email));
+program.command('check').description('try the database, SMTP and gateways, and say what to mend').action(() => check(settings()));
+
+await program.parseAsync().catch((error: unknown) => program.error(reasonOf(error)));

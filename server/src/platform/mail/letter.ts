@@ -42,7 +42,7 @@ function blockHtml(block: Block): string {
     const before = was
       ? `<s style="color:${MUTED};font-weight:400">${html(was)}</s><br>`
       : '';
-    return `<tr><td style="padding:6px 16px;color:${MUTED};font-size:14px;vertical-align:baseline">${html(label)}</td><td style="padding:6px 16px 6px 0;font-weight:700;vertical-align:baseline">${before}${html(value)}</td></tr>`;
+    return `<tr><td style="padding:6px 16px;color:${MUTED};font-size:14px;vertical-align:baseline;overflow-wrap:normal">${html(label)}</td><td style="padding:6px 16px 6px 0;font-weight:700;vertical-align:baseline">${before}${html(value)}</td></tr>`;
   });
   return `<table role="presentation" style="width:100%;padding:8px 0;border-radius:8px;background:#F7F7F7">${rows.join('')}</table>`;
 }
