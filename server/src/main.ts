@@ -17,11 +17,29 @@ program
   .name('arengo')
   .description('The server of Arengo: its API, back office and web app.')
   .version(VERSION)
-  .option('--settings <file>', 'read settings from this file, where the environment has none')
-  .addHelpText('after', '\nRequired settings: DATABASE_URL, SMTP_URL, MAIL_FROM and PUBLIC_URL.\nThe package’s .env.example lists the others.');
+  .option(
+    '--settings <file>',
+    'read settings from this file, where the environment has none',
+  )
+  .addHelpText(
+    'after',
+    '\nRequired settings: DATABASE_URL, SMTP_URL, MAIL_FROM and PUBLIC_URL.\nThe package’s .env.example lists the others.',
+  );
 
-program.command('serve').description('migrate the database, take requests and work the queue').action(() => serve(settings()));
-program.command('admin').argument('<email>').description('make an admin, with a new account if the address has none').action((email: string) => makeAdmin(settings(), email));
-program.command('check').description('try the database, SMTP and gateways, and say what to mend').action(() => check(settings()));
+program
+  .command('serve')
+  .description('migrate the database, take requests and work the queue')
+  .action(() => serve(settings()));
+program
+  .command('admin')
+  .argument('<email>')
+  .description('make an admin, with a new account if the address has none')
+  .action((email: string) => makeAdmin(settings(), email));
+program
+  .command('check')
+  .description('try the database, SMTP and gateways, and say what to mend')
+  .action(() => check(settings()));
 
-await program.parseAsync().catch((error: unknown) => program.error(reasonOf(error)));
+await program
+  .parseAsync()
+  .catch((error: unknown) => program.error(reasonOf(error)));

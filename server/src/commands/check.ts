@@ -21,12 +21,15 @@ const log = createLog({ LOG_LEVEL: 'silent' });
 
 const TRIALS: Trial[] = [
   {
-    title: 'Database', setting: 'DATABASE_URL',
-    advice: 'See that PostgreSQL is running, and that the host, user, password and database name are right.',
+    title: 'Database',
+    setting: 'DATABASE_URL',
+    advice:
+      'See that PostgreSQL is running, and that the host, user, password and database name are right.',
     run: async (settings) => (await openDatabase(settings, log)).close(),
   },
   {
-    title: 'Uploads folder', setting: 'FILES_DIR',
+    title: 'Uploads folder',
+    setting: 'FILES_DIR',
     advice: 'Point FILES_DIR at a folder that this user may write to.',
     async run({ FILES_DIR }) {
       await mkdir(FILES_DIR, { recursive: true, mode: 0o700 });
@@ -34,28 +37,36 @@ const TRIALS: Trial[] = [
     },
   },
   {
-    title: 'Mail', setting: 'SMTP_URL',
-    advice: 'Check the host, port, user and password in SMTP_URL. Write @ in a user or password as %40.',
+    title: 'Mail',
+    setting: 'SMTP_URL',
+    advice:
+      'Check the host, port, user and password in SMTP_URL. Write @ in a user or password as %40.',
     async run(settings) {
       const mailer = createMailer(settings, async () => '');
       await mailer.verify().finally(mailer.close);
     },
   },
   {
-    title: 'Payment gateway', setting: 'PAYMENT_GATEWAY_URL',
+    title: 'Payment gateway',
+    setting: 'PAYMENT_GATEWAY_URL',
     whenOff: 'fees are paid at the desk or by transfer, and events are free',
     advice: 'Check PAYMENT_GATEWAY_URL and PAYMENT_GATEWAY_KEY.',
     run: (settings) => readCheckout({ settings, log }, randomUUID()),
   },
   {
-    title: 'Push gateway', setting: 'PUSH_GATEWAY_URL',
-    whenOff: 'a closed app learns of changes by e-mail and at its next background check',
+    title: 'Push gateway',
+    setting: 'PUSH_GATEWAY_URL',
+    whenOff:
+      'a closed app learns of changes by e-mail and at its next background check',
     advice: 'Check PUSH_GATEWAY_URL and PUSH_GATEWAY_AUTHORIZATION.',
     run: probePushGateway,
   },
 ];
 
-async function report({ title, setting, whenOff, advice, run }: Trial, settings: Settings): Promise<string> {
+async function report(
+  { title, setting, whenOff, advice, run }: Trial,
+  settings: Settings,
+): Promise<string> {
   if (!settings[setting]) return `off     ${title}: ${whenOff}`;
   try {
     await run(settings);
@@ -68,6 +79,8 @@ async function report({ title, setting, whenOff, advice, run }: Trial, settings:
 
 /** Sends no mail, push or payment. */
 export async function check(settings: Settings): Promise<void> {
-  const lines = await Promise.all(TRIALS.map((trial) => report(trial, settings)));
+  const lines = await Promise.all(
+    TRIALS.map((trial) => report(trial, settings)),
+  );
   console.log(lines.join('\n'));
 }

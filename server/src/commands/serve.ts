@@ -6,8 +6,15 @@ import { openDatabase } from './openDatabase';
 
 export async function serve(settings: Settings): Promise<void> {
   const log = createLog(settings);
-  const server = await createServer({ settings, log, clock: systemClock, database: await openDatabase(settings, log) });
-  const interrupted = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  const server = await createServer({
+    settings,
+    log,
+    clock: systemClock,
+    database: await openDatabase(settings, log),
+  });
+  const interrupted = new Promise((resolve) =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve),
+  );
   await server.listen();
   await interrupted;
   log.info('finishing the work under way');
