@@ -90,9 +90,7 @@ export async function openForBusiness(install, url: string) {
     }),
   );
   await ok(
-    admin.put(`/admin/people/${admin.user.id}/roles`, {
-      roles: ['admin', 'staff'],
-    }),
+    admin.patch(`/admin/people/${admin.user.id}/roles`, { staff: true }),
   );
   const event = await ok(
     admin.post(

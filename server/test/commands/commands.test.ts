@@ -92,10 +92,11 @@ describe.runIf(onPostgres)('on PostgreSQL', () => {
     expect(output).not.toMatch(STACK_FRAME);
   });
 
-  test('SIGTERM lets a request under way finish', async () => {
+  test('SIGTERM lets a request under way finish, then ends the server', async () => {
     const server = await stack.startSecondServer();
     const { token, user } = await stack.person();
-    let request, stopped;
+    let request;
+    let hasStopped = false;
 
     await stack.context.db.transaction(async (tx) => {
       await tx.execute(sql`select from users where id = ${user.id} for update`);
@@ -108,7 +109,7 @@ describe.runIf(onPostgres)('on PostgreSQL', () => {
             stack.query`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
         )
         .toHaveLength(1);
-      stopped = server.stop();
+      void server.stop().then(() => (hasStopped = true));
       await expect
         .poll(() =>
           fetch(`${server.url}/health`).then(
@@ -120,6 +121,7 @@ describe.runIf(onPostgres)('on PostgreSQL', () => {
     });
 
     expect((await ok(request)).first_name).toBe('Irene');
-    await stopped;
+    // The client keeps its connection alive, so the server must hang up.
+    await expect.poll(() => hasStopped).toBe(true);
   });
 });

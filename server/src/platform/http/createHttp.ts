@@ -43,6 +43,15 @@ function acceptEmptyJson(http: FastifyInstance): void {
   );
 }
 
+/** A connection kept alive after its last reply would hold up a stopping server for over a minute. */
+function hangUpWhenStopping(http: FastifyInstance): void {
+  http.addHook('preClose', async () => {
+    const timer = setInterval(() => http.server.closeIdleConnections(), 100);
+    http.server.once('close', () => clearInterval(timer));
+    timer.unref();
+  });
+}
+
 export function createHttp(
   context: Context,
   authenticate: Authenticate,
@@ -67,6 +76,7 @@ export function createHttp(
     sendError(new Refusal(problems.not_found), request, reply),
   );
   acceptEmptyJson(http);
+  hangUpWhenStopping(http);
 
   http.addHook('onRequest', async (request, reply) => {
     reply.headers({
