@@ -1,5 +1,5 @@
 import italian from 'dayjs/locale/it.js';
-import type { Language, Localized } from '../core';
+import { MEGABYTE, type Language, type Localized } from '../core';
 import type { Instant } from './durations';
 import { wallClock } from './zone';
 
@@ -31,6 +31,7 @@ export interface Formatter {
   day(day: string, style?: DateStyle): string;
   money(cents: number): string;
   count(count: number): string;
+  fileSize(bytes: number): string;
 }
 
 /** Dates and amounts as the app, the office, mail and pushes all show them. */
@@ -51,5 +52,9 @@ export function createFormatter(
         currency: 'EUR',
       }),
     count: (count) => count.toLocaleString(NUMBER_LOCALES[language]),
+    fileSize: (bytes) =>
+      bytes < MEGABYTE
+        ? `${Math.ceil(bytes / 1024)} KB`
+        : `${(bytes / MEGABYTE).toLocaleString(NUMBER_LOCALES[language], { maximumFractionDigits: 1 })} MB`,
   };
 }

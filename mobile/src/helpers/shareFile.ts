@@ -1,6 +1,6 @@
+import { fileNameOf } from '@arengo/contract/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { fileNameOf } from '../utils/fileNameOf';
 import { FILE_TYPES, type Download, type SharedFile } from './SharedFile';
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');

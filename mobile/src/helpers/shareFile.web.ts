@@ -1,5 +1,5 @@
+import { fileNameOf } from '@arengo/contract/core';
 import axios from 'axios';
-import { fileNameOf } from '../utils/fileNameOf';
 import { FILE_TYPES, type Download, type SharedFile } from './SharedFile';
 
 const addresses: string[] = [];

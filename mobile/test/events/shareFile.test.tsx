@@ -1,9 +1,9 @@
+import { fileNameOf } from '@arengo/contract/core';
 import { act, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { shareFile } from '../../src/helpers/shareFile';
 import { signedOut } from '../../src/reducers/session.reducer';
-import { fileNameOf } from '../../src/utils/fileNameOf';
 import { openEvents, press } from './openEvents';
 import { anEvent, aTicket } from './samples';
 

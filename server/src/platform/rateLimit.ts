@@ -1,4 +1,4 @@
-import { problems } from '@arengo/contract/core';
+import { problems, type Problem } from '@arengo/contract/core';
 import { HOUR, after } from '@arengo/contract/time';
 import { lte, sql } from 'drizzle-orm';
 import type { Context } from './context';
@@ -11,6 +11,8 @@ export interface RateLimit {
   name: string;
   allowed: number;
   perMs: number;
+  /** Left out, the refusal speaks of too many attempts. */
+  problem?: Problem;
 }
 
 /** Counts one use by `who`, across all servers, and answers 429 past the limit. */
@@ -39,7 +41,7 @@ export async function spend(
       .returning(),
   );
   if (used > limit.allowed) {
-    throw new Refusal(problems.too_many_requests, {
+    throw new Refusal(limit.problem ?? problems.too_many_requests, {
       retryAfterMs: resets_at.getTime() - now.getTime(),
     });
   }
