@@ -11,8 +11,9 @@ import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromFile } from 'file-type';
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { mkdir, open, rm } from 'node:fs/promises';
+import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import type { z } from 'zod';
 import type { Context } from '../context';
@@ -51,27 +52,48 @@ async function openFilePart(
   return part;
 }
 
+/** Gives the number of bytes written, which are on the disk by then. */
+async function writeToDisk(
+  content: MultipartFile['file'],
+  file: string,
+  rules: UploadRules,
+): Promise<number> {
+  // Opened first, or a request that breaks at once could be cleaned up before its file exists.
+  const handle = await open(file, 'wx', 0o600);
+  const disk = handle.createWriteStream({ flush: true });
+  const tooLarge = new Refusal(fileTooLarge(rules));
+  content.once('limit', () => content.destroy(tooLarge));
+  await pipeline(content, disk).catch((error: NodeJS.ErrnoException) => {
+    // A failing disk is our fault; anything else is a request cut short.
+    throw error === tooLarge || ['write', 'fsync'].includes(error.syscall ?? '')
+      ? error
+      : new Refusal(uploadProblems.upload_broken);
+  });
+  if (disk.bytesWritten > rules.maxBytes) throw tooLarge;
+  return disk.bytesWritten;
+}
+
+async function mediaTypeOf(file: string): Promise<string | undefined> {
+  const detected = await fileTypeFromFile(file);
+  if (detected) return detected.mime;
+  // Web portals often put stray bytes before a PDF's header, which viewers seek in the first kilobyte.
+  const start = await text(createReadStream(file, { end: 1023 }));
+  return /%PDF-\d\.\d/.test(start) ? 'application/pdf' : undefined;
+}
+
 async function store(
   part: MultipartFile,
   file: string,
   rules: UploadRules,
 ): Promise<{ mime: FileType; sizeBytes: number }> {
-  const disk = createWriteStream(file, { mode: 0o600 });
-  await pipeline(part.file, disk).catch((error: NodeJS.ErrnoException) => {
-    // A failing disk is our fault; anything else is a request cut short.
-    throw ['open', 'write'].includes(error.syscall ?? '')
-      ? error
-      : new Refusal(uploadProblems.upload_broken);
-  });
-  if (disk.bytesWritten > rules.maxBytes)
-    throw new Refusal(fileTooLarge(rules));
-  if (disk.bytesWritten === 0) throw new Refusal(uploadProblems.file_empty);
+  const sizeBytes = await writeToDisk(part.file, file, rules);
+  if (sizeBytes === 0) throw new Refusal(uploadProblems.file_empty);
 
-  const detected = await fileTypeFromFile(file);
-  const mime = rules.types.find((type) => type === detected?.mime);
+  const detected = await mediaTypeOf(file);
+  const mime = rules.types.find((type) => type === detected);
   if (!mime) throw new Refusal(fileTypeRefused(rules));
   if (mime !== 'application/pdf') await checkPicture(file);
-  return { mime, sizeBytes: disk.bytesWritten };
+  return { mime, sizeBytes };
 }
 
 /**
@@ -122,5 +144,8 @@ export async function receiveUpload<Rules extends UploadRules, Result>(
     // After any other fault the commit may have gone through, so the sweep decides.
     if (error instanceof Refusal) await rm(file, { force: true });
     throw error;
+  } finally {
+    // Phones and browsers read no answer until they have sent the whole request.
+    request.raw.unpipe().resume();
   }
 }
