@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { MEGABYTE, idSchema, instantSchema, type UploadRules } from '../core';
+import {
+  FILE_TYPES,
+  MEGABYTE,
+  idSchema,
+  instantSchema,
+  type UploadRules,
+} from '../core';
 
 export const MOST_ATTACHMENTS = 5;
 
@@ -27,3 +33,11 @@ export const attachmentSchema = z.object({
   created_at: instantSchema,
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
+
+/** What a download is called. It names nobody, and nothing in it was typed. */
+export function fileNameFor({
+  kind,
+  mime,
+}: Pick<Attachment, 'kind' | 'mime'>): string {
+  return `${kind}.${FILE_TYPES[mime].toLowerCase()}`;
+}

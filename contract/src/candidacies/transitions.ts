@@ -52,3 +52,7 @@ export function canBecome(from: CandidacyStatus, to: CandidacyStatus): boolean {
 export function isEditable(status: CandidacyStatus): boolean {
   return canBecome(status, 'submitted');
 }
+
+export function awaitsReview(status: CandidacyStatus): boolean {
+  return canBecome(status, 'accepted');
+}

@@ -15,5 +15,7 @@ export const movementSchema = z.object({
   /** False when no payment gateway is set: fees are paid as the instructions say. */
   takes_online_payments: z.boolean(),
   payment_instructions: z.string().nullable(),
+  /** Whether a candidacy may hold a criminal record certificate. */
+  takes_certificates: z.boolean(),
 });
 export type Movement = z.infer<typeof movementSchema>;

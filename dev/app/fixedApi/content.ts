@@ -30,6 +30,7 @@ export const movement: Movement = {
     'This build talks to no server. Nothing that you type leaves the device.',
   privacy_notice_version: 1,
   takes_online_payments: true,
+  takes_certificates: true,
   payment_instructions: null,
 };
 

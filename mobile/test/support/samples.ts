@@ -32,6 +32,7 @@ export const aMovement = (fields = {}) => ({
   privacy_notice: 'How we use your data.',
   privacy_notice_version: 1,
   takes_online_payments: true,
+  takes_certificates: true,
   payment_instructions: null,
   ...fields,
 });

@@ -17,7 +17,7 @@ import { users } from '../accounts/tables';
 import { instant } from '../platform/database/columns';
 
 /** Written out, so that the planner matches a query to the partial indexes. */
-export const awaitsReviewer = (status: SQLWrapper): SQL =>
+export const isWaiting = (status: SQLWrapper): SQL =>
   sql`${status} in ('submitted', 'under_review')`;
 
 export const candidacies = pgTable(
@@ -49,12 +49,10 @@ export const candidacies = pgTable(
       submitted_at,
       id,
     ),
-    index('candidacies_waiting')
-      .on(submitted_at, id)
-      .where(awaitsReviewer(status)),
+    index('candidacies_waiting').on(submitted_at, id).where(isWaiting(status)),
     index('candidacies_waiting_by_election')
       .on(election_type, submitted_at, id)
-      .where(awaitsReviewer(status)),
+      .where(isWaiting(status)),
   ],
 );
 export type CandidacyRow = typeof candidacies.$inferSelect;

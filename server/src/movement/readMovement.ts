@@ -22,5 +22,6 @@ export async function readMovement({
     ...details,
     time_zone: settings.TIME_ZONE,
     takes_online_payments: settings.PAYMENT_GATEWAY_URL !== undefined,
+    takes_certificates: settings.CANDIDACY_CERTIFICATE,
   };
 }

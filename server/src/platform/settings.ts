@@ -45,6 +45,9 @@ const settingsSchema = z.object({
       error: 'must be info, warn, error or silent',
     })
     .default('info'),
+  CANDIDACY_CERTIFICATE: z
+    .stringbool({ error: 'must be on or off' })
+    .default(true),
 
   PAYMENT_GATEWAY_URL: webAddress.optional(),
   PAYMENT_GATEWAY_KEY: z.string().optional(),
