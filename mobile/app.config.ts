@@ -69,9 +69,11 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: brand.primary },
     ],
+    // Since Android 12 a transfer to a new phone ignores `allowBackup`. These
+    // rules leave out every database, and with it the door lists and the card.
     [
       'expo-secure-store',
-      { faceIDPermission: false, configureAndroidBackup: false },
+      { faceIDPermission: false, configureAndroidBackup: true },
     ],
     [
       'expo-splash-screen',

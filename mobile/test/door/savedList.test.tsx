@@ -2,6 +2,8 @@ import { DOOR_LIST_ROOM } from '@arengo/contract/door';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import config from '../../app.config';
 import { profileReceived, signedOut } from '../../src/reducers/session.reducer';
 import { refusal } from '../support/renderApp';
@@ -168,6 +170,20 @@ test.each([
 
 test('the storage that holds the list stays out of backups on both platforms', () => {
   expect(config.android.allowBackup).toBe(false);
+  expect(config.plugins).toContainEqual([
+    'expo-secure-store',
+    expect.objectContaining({ configureAndroidBackup: true }),
+  ]);
+  const transferRules = readFileSync(
+    path.join(
+      path.dirname(require.resolve('expo-secure-store/package.json')),
+      'android/src/main/res/xml/secure_store_data_extraction_rules.xml',
+    ),
+    'utf8',
+  ).split('<device-transfer>')[1];
+  expect(transferRules.match(/<include domain="\w+"/g)).toEqual([
+    '<include domain="sharedpref"',
+  ]);
   // AsyncStorage excludes its folder from iCloud unless this key says otherwise.
   expect(config.ios.infoPlist.RCTAsyncStorageExcludeFromBackup).not.toBe(false);
 });
