@@ -27,3 +27,8 @@ export function searchWords(typed: string): string[] {
     .map(foldName)
     .filter(Boolean);
 }
+
+/** References are searched only then: letters such as "ada" occur in many of them by chance. */
+export function mentionsReference(typed: string): boolean {
+  return /\d|[a-f]{6}/i.test(typed);
+}

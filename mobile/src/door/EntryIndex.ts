@@ -1,6 +1,7 @@
 import {
   MOST_NAME_MATCHES,
   foldName,
+  mentionsReference,
   searchWords,
   type DoorEntry,
 } from '@arengo/contract/door';
@@ -17,7 +18,7 @@ export class EntryIndex {
   readonly byId = new Map<string, DoorEntry>();
   checkedIn = 0;
   private readonly idsByHash = new Map<string, string[]>();
-  private readonly searchKeys = new WeakMap<DoorEntry, string>();
+  private readonly foldedNames = new WeakMap<DoorEntry, string>();
 
   put(entry: DoorEntry): void {
     this.checkedIn += countOf(entry) - countOf(this.byId.get(entry.ticket_id));
@@ -49,20 +50,19 @@ export class EntryIndex {
     const words = searchWords(typed);
     const matches: DoorEntry[] = [];
     if (words.length === 0) return matches;
+    const withReferences = mentionsReference(typed);
     for (const entry of this.byId.values()) {
-      const key = this.searchKeyOf(entry);
+      const reference = withReferences ? ticketReference(entry.ticket_id) : '';
+      const key = `${this.foldedNameOf(entry)}#${reference.toLowerCase()}`;
       if (words.every((word) => key.includes(word))) matches.push(entry);
       if (matches.length === MOST_NAME_MATCHES) break;
     }
     return matches;
   }
 
-  private searchKeyOf(entry: DoorEntry): string {
-    let key = this.searchKeys.get(entry);
-    if (key === undefined) {
-      key = foldName(`${entry.name}#${ticketReference(entry.ticket_id)}`);
-      this.searchKeys.set(entry, key);
-    }
-    return key;
+  private foldedNameOf(entry: DoorEntry): string {
+    const name = this.foldedNames.get(entry) ?? foldName(entry.name);
+    this.foldedNames.set(entry, name);
+    return name;
   }
 }

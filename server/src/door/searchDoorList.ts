@@ -1,4 +1,8 @@
-import { MOST_NAME_MATCHES, searchDoorList } from '@arengo/contract/door';
+import {
+  MOST_NAME_MATCHES,
+  mentionsReference,
+  searchDoorList,
+} from '@arengo/contract/door';
 import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { route } from '../platform/http/route';
@@ -14,15 +18,15 @@ export const searchDoorListRoute = route(
   async (context, { params, body }) => {
     const { db } = context;
     const { event } = await openDoorList(context, params.id);
+    const searched = mentionsReference(body.text)
+      ? NAME_AND_REFERENCE
+      : FULL_NAME;
     const matching = db
       .select({ id: tickets.id })
       .from(tickets)
       .innerJoin(users, eq(users.id, tickets.user_id))
       .where(
-        and(
-          eq(tickets.event_id, event.id),
-          nameMatches(NAME_AND_REFERENCE, body.text),
-        ),
+        and(eq(tickets.event_id, event.id), nameMatches(searched, body.text)),
       )
       .limit(MOST_NAME_MATCHES);
     return { matches: await readDoorEntries(db, matching) };
