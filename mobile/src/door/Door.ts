@@ -37,6 +37,7 @@ export class Door {
   private readonly listeners = new Set<() => void>();
   private state = UNLOADED;
   private failure?: unknown;
+  private unseenConflicts = 0;
 
   constructor(
     private readonly eventId: string,
@@ -66,6 +67,8 @@ export class Door {
     const { eventId } = this;
     const scanned_at = new Date(serverClock.now()).toISOString();
     const scan = { ...presented, scan_id: randomUUID(), scanned_at };
+    // Before asking: while an answer is late, the list may learn of this very check-in.
+    const byList = decideAlone(scan, this.knowledge());
     // The server knows nothing yet of a waiting scan, so this one may not overtake it.
     const answer =
       this.desk.queue.of(eventId).length === 0 &&
@@ -74,9 +77,7 @@ export class Door {
         body: scan,
       }));
 
-    const outcome: Outcome = answer
-      ? { ...answer, scanned_at }
-      : decideAlone(scan, this.knowledge());
+    const outcome: Outcome = answer ? { ...answer, scanned_at } : byList;
     if (answer) this.learn(answer);
     else {
       const ticketId = outcome.ticket_id ?? undefined;
@@ -98,17 +99,13 @@ export class Door {
     const unsent = this.desk.queue
       .of(eventId)
       .find(({ scan }) => scan.scan_id === scan_id);
+    const isConfirmed = !unsent && outcome.result === 'admitted';
     await this.desk.queue.put({
       eventId,
+      ticketId: (isConfirmed && outcome.ticket_id) || undefined,
       scan: { ...unsent?.scan, scan_id, undone: true },
     });
-
-    if (!unsent && outcome.result === 'admitted' && outcome.ticket_id)
-      this.list.change(outcome.ticket_id, {
-        status: 'valid',
-        checked_in_at: null,
-        checked_in_by_name: null,
-      });
+    this.freeUndoneTickets();
     this.recent.revise({ scan_id, undone: true });
     this.afterOwnChange();
   }
@@ -127,6 +124,13 @@ export class Door {
   takeCounts(counts: DoorCounts): void {
     if (this.list.head) this.list.head.counts = counts;
     this.publish();
+  }
+
+  /** How many conflicts the syncs have found with none of this door's screens open. Gives each once. */
+  takeUnseenConflicts(): number {
+    const count = this.unseenConflicts;
+    this.unseenConflicts = 0;
+    return count;
   }
 
   /** Sends the waiting scans. Like `refresh`, it reports a failure through the state. */
@@ -161,6 +165,8 @@ export class Door {
     for (const answer of answers.filter(({ scan_id }) => letIn.has(scan_id))) {
       this.learn(answer);
       this.recent.revise(answer);
+      if (answer.result !== 'admitted' && this.listeners.size === 0)
+        this.unseenConflicts += 1;
     }
     await Promise.all([
       this.list.save(),
@@ -171,9 +177,11 @@ export class Door {
   }
 
   private async readPage(): Promise<void> {
+    const query = this.list.beginPage();
+    this.freeUndoneTickets();
     const page = await this.desk.link.patiently(getDoorList, {
       params: { id: this.eventId },
-      query: this.list.beginPage(),
+      query,
     });
     this.failure = undefined;
     this.list.applyPage(page, serverClock.now());
@@ -196,6 +204,17 @@ export class Door {
       checked_in_by_name:
         result === 'admitted' ? this.desk.staffName : checked_in_by_name,
     });
+  }
+
+  /** Until an undo arrives, the server goes on listing its ticket as used. */
+  private freeUndoneTickets(): void {
+    for (const { scan, ticketId } of this.desk.queue.of(this.eventId))
+      if (scan.undone && ticketId)
+        this.list.change(ticketId, {
+          status: 'valid',
+          checked_in_at: null,
+          checked_in_by_name: null,
+        });
   }
 
   private afterOwnChange(): void {

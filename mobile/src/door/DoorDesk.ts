@@ -39,10 +39,16 @@ export class DoorDesk {
       .sort((a, b) => (b.complete?.at ?? 0) - (a.complete?.at ?? 0));
   }
 
-  async syncAll(): Promise<void> {
+  async syncAll(
+    onConflicts: (eventId: string, count: number) => void,
+  ): Promise<void> {
     await this.loaded;
-    for (const eventId of this.queue.eventIds())
-      await this.door(eventId).sync();
+    for (const eventId of this.queue.eventIds()) {
+      const door = this.door(eventId);
+      await door.sync();
+      const count = door.takeUnseenConflicts();
+      if (count > 0) onConflicts(eventId, count);
+    }
   }
 
   async forgetPastEvents(): Promise<void> {

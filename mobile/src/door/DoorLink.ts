@@ -1,6 +1,6 @@
 import type { Endpoint } from '@arengo/contract/core';
 import { SECOND } from '@arengo/contract/time';
-import { isApiError, unreachableError } from '../api/apiError';
+import { isApiError } from '../api/apiError';
 import type { CallApi, RequestOf, ResultOf } from '../api/callApi';
 
 /** Leaves an old phone time to store and show its own verdict within a second and a half. */
@@ -30,7 +30,7 @@ export class DoorLink {
     const patience = new AbortController();
     const timer = setTimeout(() => patience.abort(), LONGEST_WAIT_AT_THE_DOOR);
     try {
-      return await this.ask(endpoint, request, { signal: patience.signal });
+      return await this.call(endpoint, request, { signal: patience.signal });
     } catch (error) {
       if (isRefusal(error)) throw error;
       this.isSlow = true;
@@ -46,18 +46,11 @@ export class DoorLink {
     request: RequestOf<E>,
   ): Promise<ResultOf<E>> {
     const startedAt = performance.now();
-    const reply = await this.ask(endpoint, request, {
+    const reply = await this.call(endpoint, request, {
       timeout: LONGEST_WAIT_BEHIND_THE_SCENES,
     });
     if (performance.now() - startedAt < LONGEST_WAIT_AT_THE_DOOR)
       this.isSlow = false;
     return reply;
   }
-
-  private ask: CallApi = async (...request) => {
-    const reply = await this.call(...request);
-    // A hall's hotspot answers everything with its own page, which confirms no scan.
-    if (typeof reply !== 'object') throw unreachableError();
-    return reply;
-  };
 }

@@ -91,8 +91,11 @@ export class SavedList {
       this.log.push(ticketId);
     }
     // The page may have been read before a scan that this phone has made since.
-    for (const entry of page.items)
-      this.append({ ...entry, ...this.ownChanges.get(entry.ticket_id) });
+    for (const entry of page.items) {
+      const isIssued = ['valid', 'checked_in'].includes(entry.status);
+      const own = isIssued && this.ownChanges.get(entry.ticket_id);
+      this.append({ ...entry, ...own });
+    }
     if (this.log.length > this.entries.byId.size + MOST_OUTDATED_ROWS)
       this.log = Array.from(this.entries.byId.values(), toRow);
 

@@ -8,7 +8,7 @@ const SCANS_PER_PIECE = 50;
 export interface WaitingScan {
   eventId: string;
   scan: QueuedScan;
-  /** The ticket that the saved list found for it. */
+  /** The ticket that the saved list found for it, or that its undoing frees. */
   ticketId?: string;
 }
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { currentDesk } from '../../src/reducers/door.listeners';
 import { signedIn, signedOut } from '../../src/reducers/session.reducer';
-import { aUser, noAnswer, refusal } from '../support/renderApp';
+import { aUser, noAnswer, page, refusal } from '../support/renderApp';
 import {
   BATCH,
   CHECK_IN,
@@ -165,6 +165,26 @@ describe('the queue', () => {
     expect(stored('door-queue/')).toEqual([]);
   });
 
+  test('reports its conflicts when it syncs with the scanner closed', async () => {
+    const app = await offlineScanner([giulia], {
+      'GET /events/:id/conflicts': page([]),
+    });
+    for (const code of [giulia.token, aToken()]) await scan(code);
+    await app.reopen(null);
+    await app.reconnect();
+    await press(/1 conflict/);
+    expect(
+      screen.getByRole('heading', { name: 'Conflicts' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('of 2,000 scans takes a tenth of Android’s 6 MB', async () => {
+    const holders = Array.from({ length: 20 }, () => aHolder());
+    await offlineScanner(holders);
+    for (const { token } of holders) await scan(token);
+    expect(stored('door-queue/')[0][1].length * 100).toBeLessThan(600_000);
+  });
+
   test('survives a forced sign-out with no names, and waits for the account that made it', async () => {
     const app = await offlineScanner([giulia]);
     await scan(giulia.token);
@@ -218,6 +238,9 @@ describe('undo', () => {
     const app = await offlineScanner([giulia]);
     await sight(giulia.token);
     await press('Undo');
+    expect(
+      screen.getByText('Check-in undone: Giulia Ferraro'),
+    ).toBeOnTheScreen();
     await pass(2100);
     expect(await scan(giulia.token)).toMatch(/^green/);
     await app.reconnect();
@@ -239,6 +262,35 @@ describe('undo', () => {
       },
     ]);
   });
+
+  test('of an amber scan turns its holder away, and the server is told so', async () => {
+    const app = await offlineScanner([]);
+    await sight(giulia.token);
+    await press('Turn away');
+    expect(screen.getByText('Turned away')).toBeOnTheScreen();
+    await app.reconnect();
+    expect(app.synced()).toMatchObject([
+      { qr_token: giulia.token, undone: true },
+    ]);
+  });
+
+  test.each([
+    ['checked_in', /^green/],
+    ['cancelled', /^red \| Cancelled/],
+  ])(
+    'that waits while the server lists the ticket as %s leaves it %s',
+    async (status, expected) => {
+      const app = await openScanner([giulia], { [BATCH]: refusal(500) });
+      await sight(giulia.token);
+      await press('Undo');
+      app.server.replies[LIST] = listPage(
+        [{ entry: { ...giulia.entry, status } }],
+        { changes_only: true },
+      );
+      await pass(21_000);
+      expect(await scan(giulia.token)).toMatch(expected);
+    },
+  );
 
   test('is not lost when its scan is already on the way', async () => {
     const app = await offlineScanner([giulia]);

@@ -38,6 +38,12 @@ jest.mock('expo-haptics', () => ({
 const giulia = aHolder();
 const niccolo = aHolder({ name: 'Niccolò D’Alò' });
 
+async function countsArrive(server, counts) {
+  const [socket] = server.socketsAt(`/ws/events/${event.id}/door`);
+  await act(async () => socket.onMessage({ type: 'counts', counts }));
+  await pass();
+}
+
 test('only staff have the scanner', async () => {
   await openScanner([], {}, { user: aUser() });
   expect(screen.queryByTestId('camera')).toBeNull();
@@ -146,6 +152,43 @@ test('on a link that answers in 20 s the list decides within 1.5 s, and later sc
   expect(await scan(fourth.token)).not.toContain('Offline');
 });
 
+test('a link so slow that the app calls itself offline still carries the scans and the list', async () => {
+  const app = await openScanner([giulia]);
+  const { replies } = app.server;
+  const late = {
+    [BATCH]: after(20_000, replies[BATCH]),
+    [LIST]: after(20_000, () => listPage([niccolo], { changes_only: true })),
+  };
+  for (const route of [CHECK_IN, BATCH, LIST, 'GET /health'])
+    replies[route] = noAnswer;
+  await scan(giulia.token);
+  expect(screen.getByText(/^Offline ·/)).toBeOnTheScreen();
+
+  app.server.requests.length = 0;
+  Object.assign(replies, late);
+  await pass(18_000);
+  expect(
+    [BATCH, LIST].map((route) => app.server.requestsTo(route).length),
+  ).toEqual([1, 1]);
+  await pass(21_000);
+  expect(screen.queryByText(/to sync/)).toBeNull();
+  expect(await scan(niccolo.token)).toMatch(/^green \| Niccolò/);
+});
+
+test('a check-in whose answer is late is not refused because the list heard of it first', async () => {
+  const { server } = await openScanner([giulia]);
+  const heard = listPage(
+    [{ entry: { ...giulia.entry, status: 'checked_in', checked_in_at: NOW } }],
+    { changes_only: true },
+  );
+  server.replies[CHECK_IN] = after(20_000, server.replies[CHECK_IN]);
+  server.replies[LIST] = heard;
+  await sight(giulia.token);
+  await countsArrive(server, heard.counts);
+  await pass(1300);
+  expect(verdict()).toMatch(/^green \| Giulia/);
+});
+
 test.each([
   ['no answer', noAnswer],
   ['a server fault', refusal(500)],
@@ -186,12 +229,7 @@ test('counts follow the other doors, and bring the list’s changes', async () =
       scanned_by_name: 'Sara M.',
     },
   ]);
-  await act(async () =>
-    server
-      .socketsAt(`/ws/events/${event.id}/door`)[0]
-      .onMessage({ type: 'counts', counts }),
-  );
-  await pass();
+  await countsArrive(server, counts);
 
   expect(server.requestsTo(LIST).at(-1).query).toEqual({ since: '1' });
   expect(screen.getByText('1 of 2 checked in')).toBeOnTheScreen();
@@ -231,7 +269,9 @@ describe('find by name', () => {
   }
 
   test('finds Niccolò D’Alò however he is typed, offline, and tells namesakes apart', async () => {
-    const namesake = aHolder();
+    const namesake = aHolder({
+      ticket_id: giulia.entry.ticket_id.replace(/.{6}$/, '4ada17'),
+    });
     const app = await openScanner([giulia, namesake, niccolo]);
     await app.goOffline();
     await press('Find by name');
@@ -241,7 +281,10 @@ describe('find by name', () => {
       expect(screen.queryByText('Giulia Ferraro')).toBeNull();
     }
 
-    await type(`ferraro ${namesake.entry.ticket_id.slice(-6)}`);
+    await type('ada');
+    expect(screen.getByText('No ticket under that name')).toBeOnTheScreen();
+
+    await type('ferraro 4ADA17');
     await press('Check in');
     expect(verdict()).toMatch(/^green \| Giulia Ferraro/);
     await app.reconnect();

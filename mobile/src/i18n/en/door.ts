@@ -29,7 +29,8 @@ export const door = {
     cancelled: 'This ticket is no longer valid.',
     not_paid: 'The payment has not been confirmed.',
     wrong_event: 'This ticket is for “{{title}}”.',
-    unknown_code: 'No ticket or card has this code. Try Find by name.',
+    unknown_code:
+      'No ticket or card has this code. Try finding the person by name.',
     no_ticket: 'This card’s holder has not booked this event.',
     event_cancelled: 'Nobody can be checked in.',
   },
@@ -41,6 +42,7 @@ export const door = {
       'This phone doesn’t have the whole list. The code is checked at the next sync.',
     letIn: 'Let in, unverified',
     turnAway: 'Turn away',
+    turnedAway: 'Turned away',
   },
   list: {
     saved: 'List updated {{ago}}',
@@ -118,6 +120,7 @@ export const door = {
     title: 'Conflicts',
     count_one: '{{count}} conflict',
     count_other: '{{count}} conflicts',
+    found: 'Your offline scans have now been checked.',
     already_checked_in: 'Used twice',
     cancelled: 'Cancelled meanwhile',
     standing: 'The check-in that stands',

@@ -32,18 +32,19 @@ export const door: typeof english = {
     not_paid: 'Il pagamento non è stato confermato.',
     wrong_event: 'Questo biglietto è per «{{title}}».',
     unknown_code:
-      'Non corrisponde a un biglietto né a una tessera. Prova a cercare per nome.',
+      'Non è un biglietto né una tessera. Prova a cercare per nome.',
     no_ticket: 'Chi ha questa tessera non ha prenotato l’evento.',
     event_cancelled: 'Non si possono registrare ingressi.',
   },
   amber: {
     title: 'Non verificabile offline',
     notListed:
-      'Il codice non è nella lista salvata. Può essere una prenotazione recente: sarà verificato al ritorno della rete.',
+      'Non è nella lista salvata, forse perché è recente. Sarà verificato al ritorno della rete.',
     noList:
       'Il telefono non ha la lista completa. Il codice sarà verificato al ritorno della rete.',
     letIn: 'Fai entrare senza verifica',
     turnAway: 'Non far entrare',
+    turnedAway: 'Ingresso negato',
   },
   list: {
     saved: 'Lista aggiornata {{ago}}',
@@ -126,6 +127,7 @@ export const door: typeof english = {
     title: 'Conflitti',
     count_one: '{{count}} conflitto',
     count_other: '{{count}} conflitti',
+    found: 'Le tue letture offline sono state verificate.',
     already_checked_in: 'Usato due volte',
     cancelled: 'Annullato nel frattempo',
     standing: 'L’ingresso che vale',

@@ -110,5 +110,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: 6,
   },
-  titles: { flex: 1, padding: spacing.xs },
+  titles: {
+    flex: 1,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
 });

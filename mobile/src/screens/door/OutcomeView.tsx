@@ -22,7 +22,7 @@ export function OutcomeView({
   const format = useFormat();
   const {
     result,
-    holder_name,
+    holder_name: holder,
     checked_in_by_name: name,
     other_event_title: title,
   } = outcome;
@@ -35,7 +35,7 @@ export function OutcomeView({
       case 'admitted':
         return {
           colour: 'green',
-          title: holder_name ?? t('door.results.admitted'),
+          title: holder ?? t('door.results.admitted'),
           lines: [t('door.checkedInAt', { time })],
         };
       case 'unverified':
@@ -54,8 +54,8 @@ export function OutcomeView({
         return {
           colour: 'red',
           title: t('door.alreadyAt', { time }),
+          holder,
           lines: [
-            holder_name,
             name && t('door.scannedBy', { name }),
             format.daysFromToday(at) < 0 && format.instant(at, 'weekdayDate'),
           ],
@@ -64,7 +64,8 @@ export function OutcomeView({
         return {
           colour: 'red',
           title: t(`door.results.${result}`),
-          lines: [holder_name, t(`door.advice.${result}`, { title })],
+          holder,
+          lines: [t(`door.advice.${result}`, { title })],
         };
     }
   }

@@ -9,31 +9,31 @@ import {
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button, Icon, Text } from '../../components';
-import { colors, radius, spacing } from '../../constants';
+import { Button, Text } from '../../components';
+import { colors, spacing } from '../../constants';
+import { VerdictMark } from './VerdictMark';
 
 const GREEN_LASTS = 3000;
+/** In the largest type, a small phone would break it in the middle. */
+const LONG_WORD = /\S{14}/;
 
 const LOOKS = {
   green: {
     ground: 'good',
     ink: 'white',
     mark: 'good',
-    icon: 'checkmark',
     feel: NotificationFeedbackType.Success,
   },
   amber: {
     ground: 'amber',
     ink: 'black',
     mark: 'warn',
-    icon: 'help',
     feel: NotificationFeedbackType.Warning,
   },
   red: {
     ground: 'bad',
     ink: 'white',
     mark: 'bad',
-    icon: 'close',
     feel: NotificationFeedbackType.Error,
   },
 } as const;
@@ -41,6 +41,7 @@ const LOOKS = {
 export interface Wording {
   colour: keyof typeof LOOKS;
   title: string;
+  holder?: string | null;
   lines: (string | null | undefined | false)[];
   /** Small print, such as how old the list behind the verdict is. */
   note?: string;
@@ -56,6 +57,7 @@ interface Props extends Wording {
 export function VerdictView({
   colour,
   title,
+  holder,
   note,
   doneLabel,
   onDone,
@@ -63,9 +65,9 @@ export function VerdictView({
   ...wording
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { ground, ink, mark, icon, feel } = LOOKS[colour];
+  const { ground, ink, mark, feel } = LOOKS[colour];
   const lines = wording.lines.filter((line) => typeof line === 'string');
-  const spoken = [title, ...lines].join('. ');
+  const spoken = [title, holder, ...lines].filter(Boolean).join('. ');
   const finish = useEffectEvent(onDone);
 
   useEffect(() => {
@@ -83,19 +85,22 @@ export function VerdictView({
     >
       {colour === 'amber' && <StatusBar style="dark" />}
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <View style={styles.disc}>
-          <Icon name={icon} size={72} color={mark} />
-        </View>
-        <View role="alert">
+        <VerdictMark tone={mark} />
+        <View role="alert" style={styles.words}>
           <Text
             role="heading"
-            variant="display"
+            variant={LONG_WORD.test(title) ? 'title' : 'display'}
             color={ink}
             centered
             style={styles.title}
           >
             {title}
           </Text>
+          {holder ? (
+            <Text variant="heading" color={ink} centered>
+              {holder}
+            </Text>
+          ) : null}
           {lines.map((line) => (
             <Text key={line} variant="lead" color={ink} centered>
               {line}
@@ -149,17 +154,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.xl,
-    padding: spacing.lg,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.xl,
   },
-  disc: {
-    width: 108,
-    height: 108,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.white,
-  },
-  title: { marginBottom: spacing.sm },
+  words: { gap: spacing.xs },
+  title: { marginBottom: spacing.xs },
   actions: { gap: spacing.md, padding: spacing.lg },
 });

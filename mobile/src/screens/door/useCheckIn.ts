@@ -40,9 +40,13 @@ export function useCheckIn(door: Door): CheckIn {
     },
     dismiss: () => setOutcome(undefined),
     async undo() {
-      if (outcome) await door.undo(outcome.scan_id);
+      if (!outcome) return;
+      await door.undo(outcome.scan_id);
       setOutcome((shown) => (shown === outcome ? undefined : shown));
-      showToast(t('door.undone'));
+      const isAmber = outcome.result === 'unverified';
+      const done = t(isAmber ? 'door.amber.turnedAway' : 'door.undone');
+      // With the name, since the next person's green may have come under the thumb.
+      showToast([done, outcome.holder_name].filter(Boolean).join(': '));
     },
   };
 }

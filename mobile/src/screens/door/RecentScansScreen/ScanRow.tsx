@@ -32,7 +32,11 @@ export function ScanRow({ outcome, isWaiting, onUndo }: Props): ReactElement {
         </Text>
         <View style={rowStyles.details}>
           {outcome.undone ? (
-            <Badge label={t('door.undone')} />
+            <Badge
+              label={t(
+                tone === 'warn' ? 'door.amber.turnedAway' : 'door.undone',
+              )}
+            />
           ) : (
             <Badge tone={tone} label={t(`door.results.${outcome.result}`)} />
           )}

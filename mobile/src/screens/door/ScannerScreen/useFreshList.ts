@@ -11,9 +11,8 @@ export function useFreshList(eventId: string, door: Door): void {
   const isOnline = useIsOnline();
   const now = useNow(20 * SECOND);
 
-  useEffect(() => {
-    if (isOnline) void door.refresh();
-  }, [door, isOnline, now]);
+  // Offline too: a link too slow for the rest of the app can still carry them.
+  useEffect(() => void door.refresh(), [door, isOnline, now]);
 
   useSocket(doorSocket, {
     params: { id: eventId },

@@ -43,8 +43,8 @@ export function useCardCheck(): CardCheck {
         } as const
       )[status],
       title: t(`door.card.${status}.title`),
+      holder: holder_name,
       lines: [
-        holder_name,
         number,
         t(`door.card.${status}.detail`, { day: format.day(expires_at), year }),
       ],
