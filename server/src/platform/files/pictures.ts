@@ -35,3 +35,9 @@ export async function scaleDownPicture(file: string): Promise<number> {
   await writeFile(file, scaled);
   return scaled.length;
 }
+
+/** Its width over its height, by which a screen keeps its place before it loads. */
+export async function pictureRatio(file: string): Promise<number> {
+  const { width, height } = await sharp(file).metadata();
+  return width / height;
+}
