@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts';
+import { appLinksFeature } from './appLinks';
 import { auditFeature } from './audit';
 import { candidaciesFeature } from './candidacies';
 import { communityFeature } from './community';
@@ -23,6 +24,7 @@ import type { Feature } from './platform/feature';
 export const features: Feature[] = [
   platformFeature,
   accountsFeature,
+  appLinksFeature,
   auditFeature,
   candidaciesFeature,
   communityFeature,

@@ -64,6 +64,16 @@ const settingsSchema = z.object({
   PUSH_GATEWAY_AUTHORIZATION: z.string().optional(),
   IOS_BUNDLE_ID: z.string().optional(),
 
+  ANDROID_PACKAGE: z.string().optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .toUpperCase()
+    .regex(
+      /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
+      'must be 32 pairs of hexadecimal digits, joined by colons',
+    )
+    .optional(),
+
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
   APPLE_PRIVATE_KEY: z
@@ -80,6 +90,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 /** Each setting on the left is of no use without those on the right. */
 const COMPANIONS: Partial<Record<keyof Settings, (keyof Settings)[]>> = {
   PAYMENT_GATEWAY_URL: ['PAYMENT_GATEWAY_KEY', 'PAYMENT_WEBHOOK_SECRET'],
+  ANDROID_PACKAGE: ['ANDROID_CERT_SHA256'],
   APPLE_TEAM_ID: ['APPLE_KEY_ID', 'APPLE_PRIVATE_KEY', 'IOS_BUNDLE_ID'],
 };
 
