@@ -3,11 +3,13 @@ import { movement } from '@arengo/server/movement/tables';
 import type { Context } from '@arengo/server/platform/context';
 import { sql } from 'drizzle-orm';
 import { rm } from 'node:fs/promises';
+import { seedDocuments } from './documents';
 import { seedEvents, type DemoEvents } from './events';
 import { seedMemberships } from './memberships';
 import { seedMovement } from './movement';
 import { seedNews } from './news';
 import { seedPeople, type DemoPeople } from './people';
+import { seedSupport } from './support';
 import { seedTickets } from './tickets';
 
 export interface Demo {
@@ -21,6 +23,8 @@ const SEEDERS: ((context: Context, demo: Demo) => Promise<void>)[] = [
   seedMemberships,
   seedTickets,
   seedNews,
+  seedDocuments,
+  seedSupport,
 ];
 
 /** Only an empty database is seeded, so that test logins never reach real data. */

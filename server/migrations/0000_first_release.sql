@@ -590,7 +590,7 @@ CREATE INDEX "payments_check_at_index" ON "payments" USING btree ("check_at") WH
 CREATE INDEX "rate_limits_resets_at_index" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "support_messages_ticket_id_seq_index" ON "support_messages" USING btree ("ticket_id","seq");--> statement-breakpoint
 CREATE INDEX "support_tickets_user_id_last_message_at_id_index" ON "support_tickets" USING btree ("user_id","last_message_at","id");--> statement-breakpoint
-CREATE INDEX "support_tickets_status_last_message_at_id_index" ON "support_tickets" USING btree ("status","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "support_tickets_status_created_at_id_index" ON "support_tickets" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "seat_requests_user_id_index" ON "seat_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_one_live_per_person" ON "tickets" USING btree ("event_id","user_id") WHERE "tickets"."status" in ('pending_payment', 'valid', 'checked_in');--> statement-breakpoint
 CREATE INDEX "tickets_user_id_event_id_index" ON "tickets" USING btree ("user_id","event_id");--> statement-breakpoint

@@ -7,18 +7,14 @@ import {
   pageQuery,
   pageSchema,
 } from '../core';
-import {
-  documentFieldsSchema,
-  documentSchema,
-  documentTypeSchema,
-} from './document';
+import { documentFieldsSchema, documentSchema } from './document';
 
 export const listDocuments = defineEndpoint({
   method: 'GET',
   path: '/documents',
   summary: 'Official documents by type, then latest year first',
   access: 'open',
-  query: pageQuery.extend({ type: documentTypeSchema.optional() }),
+  query: pageQuery,
   reply: pageSchema(documentSchema),
 });
 

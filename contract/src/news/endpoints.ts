@@ -18,3 +18,12 @@ export const getNewsPost = defineEndpoint({
   params: idParams,
   reply: newsPostSchema,
 });
+
+export const getNewsPicture = defineEndpoint({
+  method: 'GET',
+  path: '/news/pictures/:id',
+  summary: 'A post’s picture',
+  access: 'open',
+  params: idParams,
+  produces: 'image/jpeg',
+});

@@ -1,2 +1,3 @@
+export * from './editorEndpoints';
 export * from './endpoints';
 export * from './newsPost';

@@ -26,8 +26,11 @@ export const getMemberCounts = defineEndpoint({
 });
 
 const waitingSchema = z.object({
+  support_tickets: z.int(),
   failing_refunds: z.int(),
   shared_tax_codes: z.int(),
+  reported_posts: z.int(),
+  candidacies: z.int(),
 });
 export type Waiting = z.infer<typeof waitingSchema>;
 

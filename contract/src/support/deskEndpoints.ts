@@ -34,7 +34,7 @@ const messages_seen = z.int32().optional();
 export const listDeskTickets = defineEndpoint({
   method: 'GET',
   path: '/admin/support',
-  summary: 'Requests by status; open ones with the longest wait first',
+  summary: 'Requests by status; open ones oldest first',
   access: ADMINS,
   query: pageQuery.extend({ status: supportStatusSchema.default('open') }),
   reply: pageSchema(listedDeskTicketSchema),

@@ -1,45 +1,50 @@
-import { getNewsPost, listNews } from '@arengo/contract/news';
-import { and, eq, lte } from 'drizzle-orm';
+import type { Page, ParsedInputOf } from '@arengo/contract/core';
+import {
+  getEditedPost,
+  getNewsPost,
+  listEditedPosts,
+  listNews,
+} from '@arengo/contract/news';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '../platform/context';
 import { keyset } from '../platform/database/keyset';
 import { route } from '../platform/http/route';
 import { found } from '../platform/refusal';
-import { newsPosts } from './tables';
+import { newsPosts, type NewsPostRow } from './tables';
 
-export const listNewsRoute = route(
-  listNews,
-  async ({ db, clock }, { query }) => {
-    const paging = keyset(query, 'desc', [
-      newsPosts.published_at,
-      newsPosts.id,
-    ]);
-    const posts = await db
-      .select()
-      .from(newsPosts)
-      .where(
-        and(
-          lte(newsPosts.published_at, clock.now()),
-          query.category && eq(newsPosts.category, query.category),
-          paging.after,
-        ),
-      )
-      .orderBy(...paging.order)
-      .limit(paging.limit);
-    return paging.page(posts, (post) => [post.published_at, post.id]);
-  },
-);
+export async function findPost(
+  { db }: Context,
+  id: string,
+): Promise<NewsPostRow> {
+  return found(await db.select().from(newsPosts).where(eq(newsPosts.id, id)));
+}
 
-export const getNewsPostRoute = route(
-  getNewsPost,
-  async ({ db, clock }, { params }) =>
-    found(
-      await db
-        .select()
-        .from(newsPosts)
-        .where(
-          and(
-            eq(newsPosts.id, params.id),
-            lte(newsPosts.published_at, clock.now()),
-          ),
-        ),
-    ),
-);
+async function pageOfPosts(
+  { db }: Context,
+  { query }: ParsedInputOf<typeof listEditedPosts>,
+): Promise<Page<NewsPostRow>> {
+  const paging = keyset(query, 'desc', [newsPosts.published_at, newsPosts.id]);
+  const posts = await db
+    .select()
+    .from(newsPosts)
+    .where(
+      and(
+        query.category && eq(newsPosts.category, query.category),
+        query.q
+          ? sql`strpos(lower(${newsPosts.title}), lower(${query.q})) > 0`
+          : undefined,
+        paging.after,
+      ),
+    )
+    .orderBy(...paging.order)
+    .limit(paging.limit);
+  return paging.page(posts, (post) => [post.published_at, post.id]);
+}
+
+export const readNewsRoutes = [
+  route(listNews, pageOfPosts),
+  route(listEditedPosts, pageOfPosts),
+  ...[getNewsPost, getEditedPost].map((endpoint) =>
+    route(endpoint, (context, { params }) => findPost(context, params.id)),
+  ),
+];

@@ -21,7 +21,7 @@ export const supportTickets = pgTable(
   },
   (table) => [
     index().on(table.user_id, table.last_message_at, table.id),
-    index().on(table.status, table.last_message_at, table.id),
+    index().on(table.status, table.created_at, table.id),
   ],
 );
 export type SupportTicketRow = typeof supportTickets.$inferSelect;
@@ -42,3 +42,4 @@ export const supportMessages = pgTable(
   },
   (table) => [index().on(table.ticket_id, table.seq)],
 );
+export type SupportMessageRow = typeof supportMessages.$inferSelect;

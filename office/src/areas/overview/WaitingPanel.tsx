@@ -5,6 +5,9 @@ import {
   IoCashOutline,
   IoCheckmarkDoneOutline,
   IoCopyOutline,
+  IoFlagOutline,
+  IoHelpBuoyOutline,
+  IoRibbonOutline,
 } from 'react-icons/io5';
 import { useRead } from '../../api/hooks';
 import { Disc } from '../../components/Disc';
@@ -14,9 +17,21 @@ import { useTexts } from '../../i18n/language';
 import { TaskLink } from './TaskLink';
 import { overviewTexts } from './texts';
 
-const KINDS: Record<keyof Waiting, { Icon: IconType; to: string }> = {
+interface Kind {
+  Icon: IconType;
+  to: string;
+  /** Who does this work, where it is done in the app. */
+  doneBy?: 'moderators' | 'reviewers';
+}
+
+const TEAM = '/people?show=team';
+
+const KINDS: Record<keyof Waiting, Kind> = {
+  support_tickets: { Icon: IoHelpBuoyOutline, to: '/support' },
   failing_refunds: { Icon: IoCashOutline, to: '/payments?show=refund_failing' },
   shared_tax_codes: { Icon: IoCopyOutline, to: '/people?show=shared_tax_code' },
+  reported_posts: { Icon: IoFlagOutline, to: TEAM, doneBy: 'moderators' },
+  candidacies: { Icon: IoRibbonOutline, to: TEAM, doneBy: 'reviewers' },
 };
 
 function WaitingList({ waiting }: { waiting: Waiting }): ReactNode {
@@ -34,12 +49,13 @@ function WaitingList({ waiting }: { waiting: Waiting }): ReactNode {
       />
     );
   return kinds.map((kind) => {
-    const { Icon, to } = KINDS[kind];
+    const { Icon, to, doneBy } = KINDS[kind];
     return (
       <TaskLink
         key={kind}
         to={to}
         title={t.waiting[kind](waiting[kind])}
+        detail={doneBy && t.doneBy[doneBy]}
         disc={
           <Disc tone="warn">
             <Icon />

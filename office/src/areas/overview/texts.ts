@@ -24,6 +24,16 @@ export const overviewTexts = defineTexts({
         '1 person shares a tax code',
         '# people share a tax code',
       ),
+      support_tickets: plural(
+        '1 support request to answer',
+        '# support requests to answer',
+      ),
+      reported_posts: plural('1 reported post', '# reported posts'),
+      candidacies: plural('1 candidacy to review', '# candidacies to review'),
+    },
+    doneBy: {
+      moderators: 'For moderators, in the app',
+      reviewers: 'For reviewers, in the app',
     },
     setUp: 'Set these first',
     stepDone: 'Done',
@@ -64,6 +74,19 @@ export const overviewTexts = defineTexts({
         '1 persona con un codice fiscale doppio',
         '# persone con un codice fiscale doppio',
       ),
+      support_tickets: plural(
+        '1 richiesta di assistenza',
+        '# richieste di assistenza',
+      ),
+      reported_posts: plural('1 post segnalato', '# post segnalati'),
+      candidacies: plural(
+        '1 candidatura da esaminare',
+        '# candidature da esaminare',
+      ),
+    },
+    doneBy: {
+      moderators: 'Per i moderatori, nell’app',
+      reviewers: 'Per i revisori, nell’app',
     },
     setUp: 'Da impostare per cominciare',
     stepDone: 'Fatto',
