@@ -1,11 +1,17 @@
 import type { Movement } from '@arengo/contract/movement';
+import { TEST_LOGINS, TEST_PASSWORD } from '../../logins';
 import { aimCamera } from './camera';
 import { showClock } from './clock';
-import { find, perform } from './dom';
+import { element, find, perform } from './dom';
 import { showMailbox } from './mailbox';
 import { createPhone } from './phone';
 import { showPushes } from './pushes';
 import { ask } from './server';
+
+find('#logins').append(
+  ...Object.keys(TEST_LOGINS).map((login) => element('code', login)),
+);
+find('#password').textContent = TEST_PASSWORD;
 
 const member = createPhone('member');
 const staff = createPhone('staff');
