@@ -1,4 +1,5 @@
 import { problems } from '@arengo/contract/core';
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
@@ -11,6 +12,7 @@ const PAGE = { config: { access: 'open' }, schema: { hide: true } } as const;
 
 /** Serves the app's web build and the back office, neither of which may call any other host. */
 export async function serveWebBuilds(http: FastifyInstance): Promise<void> {
+  await http.register(compress, { encodings: ['gzip'] });
   await http.register(fastifyStatic, { serve: false });
   await http.register(helmet, {
     contentSecurityPolicy: {
