@@ -38,6 +38,8 @@ export interface MailStandIn extends StandIn {
   received: ReceivedMail[];
   /** While set, every recipient is refused with this SMTP status. */
   refuseWith?: number;
+  /** While set, a sender is left waiting for an answer. */
+  stalls?: boolean;
 }
 
 export async function startMailStandIn({
@@ -49,6 +51,7 @@ export async function startMailStandIn({
     disableReverseLookup: true,
     closeTimeout: 1,
     onRcptTo({ address }, _session, done) {
+      if (standIn.stalls) return;
       const responseCode = standIn.refuseWith;
       done(
         responseCode

@@ -42,6 +42,9 @@ export async function createServer({
     ...database.queueOptions,
     useListenNotify: true,
     schedule: false,
+    // How soon the jobs of a killed server are noticed, once they have expired.
+    superviseIntervalSeconds: 10,
+    monitorIntervalSeconds: 10,
   });
   boss.on('error', (err) => log.error({ err }, 'queue failed'));
   await boss.start();
