@@ -4,6 +4,7 @@ import { version } from './package.json';
 import brand from './src/constants/brand.json';
 
 const applicationId = process.env.APPLICATION_ID ?? 'org.arengo.app';
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
 const server = new URL(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost');
 // Both platforms hand a shared link to the app only if it is served over HTTPS.
 const linkHosts = server.protocol === 'https:' ? [server.hostname] : [];
@@ -21,6 +22,7 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app' },
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber,
     usesAppleSignIn: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
@@ -28,6 +30,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
