@@ -4,7 +4,10 @@ import { pagedQuery, query } from './definitions';
 
 export const newsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    news: pagedQuery(build, listNews, { offline: 'browsed' }),
+    news: pagedQuery(build, listNews, {
+      offline: 'browsed',
+      provides: ['News'],
+    }),
     newsPost: query(build, getNewsPost, { offline: 'browsed' }),
   }),
 });

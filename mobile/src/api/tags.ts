@@ -7,6 +7,7 @@ export const TAGS = [
   'Event',
   'Me',
   'Movement',
+  'News',
   'Notification',
   'Payment',
   'Report',

@@ -26,6 +26,11 @@ export const NOTICE_KINDS: Partial<Record<string, NoticeKind>> = {
   seat_available: { ...EVENT, icon: 'people-outline', tone: 'good' },
   ticket_booked: { ...TICKET, icon: 'ticket-outline', tone: 'good' },
   ticket_released: { ...TICKET, icon: 'hourglass-outline', tone: 'warn' },
+  news_important: {
+    icon: 'newspaper-outline',
+    opens: 'news/:post_id',
+    refreshes: ['News'],
+  },
   renewal_reminder: {
     icon: 'card-outline',
     opens: 'card',
