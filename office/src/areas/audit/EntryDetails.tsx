@@ -29,6 +29,7 @@ export function EntryDetails({
     removed && `${t.removed}: ${removed}`,
     named(details.fields, { ...people.fields, ...movement.fields }),
     named(details.list, t.lists),
+    named(details.attachment, t.attachments),
     details.event,
     details.year,
     typeof details.fee_cents === 'number' && format.money(details.fee_cents),

@@ -26,6 +26,11 @@ export const auditTexts = defineTexts({
     },
     granted: 'Granted',
     removed: 'Removed',
+    attachments: {
+      id_document: 'ID document',
+      cv: 'CV',
+      certificate: 'Criminal record certificate',
+    },
     lists: { members: 'Members', attendees: 'Attendees', payments: 'Payments' },
   },
   it: {
@@ -53,6 +58,11 @@ export const auditTexts = defineTexts({
     },
     granted: 'Assegnati',
     removed: 'Tolti',
+    attachments: {
+      id_document: 'Documento d’identità',
+      cv: 'Curriculum',
+      certificate: 'Certificato penale',
+    },
     lists: {
       members: 'Iscritti',
       attendees: 'Partecipanti',
