@@ -20,6 +20,8 @@ export function discardCopy(uri: string): void {
 }
 
 export function forgetPickedPictures(): void {
-  const converted = new Directory(Paths.cache, 'ImageManipulator');
-  if (converted.exists) converted.delete();
+  for (const name of ['ImageManipulator', 'DocumentPicker']) {
+    const copies = new Directory(Paths.cache, name);
+    if (copies.exists) copies.delete();
+  }
 }

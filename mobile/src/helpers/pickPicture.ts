@@ -7,7 +7,7 @@ import { choosePhoto, discardCopy } from './photoLibrary';
 // Keeps a photographed page readable, in a file well under the upload limit.
 const LONGEST_SIDE = 2400;
 
-async function convertToJpeg(uri: string): Promise<string> {
+export async function convertToJpeg(uri: string): Promise<string> {
   const editor = ImageManipulator.manipulate(uri);
   const original = await editor.renderAsync();
   const side = original.width > original.height ? 'width' : 'height';

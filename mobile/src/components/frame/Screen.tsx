@@ -1,6 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  use,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -22,6 +28,7 @@ interface Props extends TopBarProps {
   dark?: boolean;
   /** False when the content scrolls by itself, as a list does. It then gets no padding. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   onRefresh?: () => unknown;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -31,6 +38,7 @@ interface Props extends TopBarProps {
 export function Screen({
   dark,
   scroll = true,
+  scrollRef,
   onRefresh,
   footer,
   children,
@@ -57,6 +65,7 @@ export function Screen({
         <FreshnessContext value={setFreshness}>
           {scroll ? (
             <ScrollView
+              ref={scrollRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
