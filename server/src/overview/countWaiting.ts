@@ -1,7 +1,7 @@
 import type { Waiting } from '@arengo/contract/overview';
 import { eq, isNotNull } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { awaitsReviewer, candidacies } from '../candidacies/tables';
+import { candidacies, isWaiting } from '../candidacies/tables';
 import { posts } from '../community/tables';
 import { refundNeedsAttention } from '../payments/refunds';
 import { payments } from '../payments/tables';
@@ -24,7 +24,7 @@ export async function countWaiting(context: Context): Promise<Waiting> {
     reported_posts: await db.$count(posts, isNotNull(posts.reported_at)),
     candidacies: await db.$count(
       candidacies,
-      awaitsReviewer(candidacies.status),
+      isWaiting(candidacies.status),
     ),
   };
 }
