@@ -137,3 +137,6 @@ export function upload<E extends Endpoint>(
     onQueryStarted: afterReply(options),
   });
 }
+
+/** For `initiate`, outside a component: asks again, and holds no subscription. */
+export const AFRESH = { forceRefetch: true, subscribe: false };

@@ -1,4 +1,5 @@
-import { getMovement } from '@arengo/contract/movement';
+import { DEFAULT_TIME_ZONE, getMovement } from '@arengo/contract/movement';
+import type { RootState } from '../reducers/store';
 import { baseApi } from './baseApi';
 import { query } from './definitions';
 
@@ -12,3 +13,9 @@ export const movementApi = baseApi.injectEndpoints({
 });
 
 export const { useMovementQuery } = movementApi;
+
+const selectMovement = movementApi.endpoints.movement.select();
+
+export function selectTimeZone(state: RootState): string {
+  return selectMovement(state).data?.time_zone ?? DEFAULT_TIME_ZONE;
+}

@@ -1,5 +1,6 @@
 import { storage } from '../helpers/storage';
 import { fitWithin } from '../utils/fitWithin';
+import { takingTurns } from '../utils/takingTurns';
 
 /**
  * Each shelf drops its own oldest copies, so no amount of browsing can push
@@ -27,15 +28,9 @@ export function shelfOf(key: string): Shelf | undefined {
   );
 }
 
-let lastTask: Promise<unknown> = Promise.resolve();
-
 // In turn, so that a save cannot land after the clearing that followed it.
 // A full or damaged store costs the offline copy, never the live data.
-function inTurn<Result>(task: () => Promise<Result>): Promise<Result | void> {
-  const result = lastTask.then(task).catch(console.warn);
-  lastTask = result;
-  return result;
-}
+const inTurn = takingTurns();
 
 async function shelve(
   shelf: Shelf,

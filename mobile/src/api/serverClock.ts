@@ -14,6 +14,8 @@ export const serverClock = {
 
   fromPhoneTime: (time: number): number => time + offset,
 
+  toPhoneTime: (time: number): number => time - offset,
+
   learn(dateHeader: string | undefined): void {
     const seen = Date.parse(dateHeader ?? '') + SECOND / 2 - Date.now();
     if (Number.isNaN(seen) || Math.abs(seen - offset) < TOLERANCE) return;

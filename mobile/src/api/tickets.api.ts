@@ -65,3 +65,6 @@ export const {
   useSetTicketRemindersMutation,
   useTicketQuery,
 } = ticketsApi;
+
+export const selectMyTickets =
+  ticketsApi.endpoints.myTickets.select(MY_TICKETS);

@@ -7,6 +7,8 @@ export interface NoticeKind {
   tone?: Tone;
   /** The link of its screen. Each `:name` is filled from the notice's `data`. */
   opens: string;
+  /** Only the inbox has its whole text, so a tap on its push or toast goes there first. */
+  needsInbox?: boolean;
   /** What is out of date once it has arrived. */
   refreshes: Tag[];
 }
@@ -21,7 +23,7 @@ export const NOTICE_KINDS: Partial<Record<string, NoticeKind>> = {
   event_new: { ...EVENT, icon: 'calendar-outline' },
   event_changed: { ...EVENT, icon: 'time-outline', tone: 'warn' },
   event_cancelled: { ...EVENT, icon: 'close-circle-outline', tone: 'bad' },
-  event_message: { ...EVENT, icon: 'megaphone-outline' },
+  event_message: { ...EVENT, icon: 'megaphone-outline', needsInbox: true },
   event_reminder: { ...TICKET, icon: 'alarm-outline' },
   seat_available: { ...EVENT, icon: 'people-outline', tone: 'good' },
   ticket_booked: { ...TICKET, icon: 'ticket-outline', tone: 'good' },

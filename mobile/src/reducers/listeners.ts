@@ -1,6 +1,7 @@
 import { accountsListeners } from './accounts.listeners';
 import { doorListeners } from './door.listeners';
 import { languageListeners } from './language.listeners';
+import { notificationsListeners } from './notifications.listeners';
 import { offlineListeners } from './offline.listeners';
 import { sessionListeners } from './session.listeners';
 import { sharedFilesListeners } from './sharedFiles.listeners';
@@ -12,5 +13,6 @@ export const LISTENERS: ((listen: Listen) => void)[] = [
   offlineListeners,
   sharedFilesListeners,
   languageListeners,
+  notificationsListeners,
   doorListeners,
 ];

@@ -42,6 +42,12 @@ export function mayRemind(ticket: Ticket, now: number): boolean {
   return ticket.status === 'valid' && !hasStarted(ticket.event, now);
 }
 
+/** The server lists tickets from the latest event back, so the soonest may then be on a further page. */
+export function endsInUpcoming(tickets: Ticket[], now: number): boolean {
+  const last = tickets.at(-1);
+  return !!last && !hasEnded(last.event, now);
+}
+
 const GROUPS = ['upcoming', 'cancelled', 'past'] as const;
 type TicketGroup = (typeof GROUPS)[number];
 

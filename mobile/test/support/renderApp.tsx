@@ -21,19 +21,21 @@ export const settle = () =>
   act(() => new Promise((resolve) => setTimeout(resolve, 20)));
 
 const appStateListeners = new Set();
-AppState.currentState = 'active';
 AppState.addEventListener.mockImplementation((_event, listener) => {
   appStateListeners.add(listener);
   return { remove: () => appStateListeners.delete(listener) };
 });
 
+export async function moveAppTo(state) {
+  AppState.currentState = state;
+  await act(async () =>
+    [...appStateListeners].forEach((listener) => listener(state)),
+  );
+}
+
 export async function returnToForeground() {
-  for (const state of ['background', 'active']) {
-    AppState.currentState = state;
-    await act(async () =>
-      [...appStateListeners].forEach((listener) => listener(state)),
-    );
-  }
+  await moveAppTo('background');
+  await moveAppTo('active');
 }
 
 let quit = async () => {};
@@ -56,6 +58,8 @@ export async function renderApp({
       'GET /movement': aMovement(),
       'GET /news': page([]),
       'GET /me': () => profile,
+      'GET /me/notifications': page([]),
+      'GET /me/notifications/status': { unread: 0, reminder_owner: 'phone' },
       'PATCH /me': ({ body }) =>
         (profile = {
           ...profile,
@@ -82,6 +86,7 @@ export async function renderApp({
     /** Starts afresh at a link's path, with only what the phone has stored. */
     async restart(at = null) {
       await quit();
+      AppState.currentState = 'active';
       getInitialURL.mockResolvedValue(at && `arengo://${at}`);
       const { http, realtime } = server;
       const runtime = createRuntime((call) => ({
@@ -110,6 +115,7 @@ export async function renderApp({
       await act(async () => {});
     },
 
+    quit: () => quit(),
     goOffline: () => act(async () => server.setReachable(false)),
     goOnline: () => act(async () => server.setReachable(true)),
   };

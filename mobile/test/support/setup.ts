@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { registeredTasks } from 'expo-background-task';
+import { system } from 'expo-notifications';
 import { keychain } from 'expo-secure-store';
 import { View } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
@@ -19,6 +21,8 @@ View.prototype.measureInWindow.mockImplementation((report) =>
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  system.wipe();
+  registeredTasks.clear();
   keychain.items.clear();
   keychain.isLocked = false;
   await AsyncStorage.clear();

@@ -7,6 +7,7 @@ import { useBrightScreen } from '../../../hooks/useBrightScreen';
 import type { ScreenProps } from '../../../navigations/params';
 import { hasEnded } from '../../../utils/events';
 import { holdsSeat, isIssued } from '../../../utils/tickets';
+import { PermissionOffer } from '../../notifications/PermissionOffer';
 import { CheckedInPanel } from '../CheckedInPanel';
 import { EventChanges } from '../EventChanges';
 import { useTicketClock } from '../useTicketClock';
@@ -44,6 +45,7 @@ function ShownTicket({ ticket }: { ticket: Ticket }): ReactElement {
 
   return (
     <View style={styles.column}>
+      <PermissionOffer ticket={ticket} now={now} />
       <TicketPaper ticket={ticket} now={now} />
       {ticket.status === 'checked_in' && ticket.checked_in_at ? (
         <CheckedInPanel at={ticket.checked_in_at} />

@@ -8,6 +8,8 @@ import { useUser } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigations/params';
 import { LanguageRow } from '../../more/MoreScreen/LanguageRow';
 import { SignOutRow } from '../../more/MoreScreen/SignOutRow';
+import { NotificationSettingsRow } from '../../notifications/NotificationSettingsRow';
+import { PermissionBanner } from '../../notifications/PermissionBanner';
 import { MovementContacts } from '../MovementContacts';
 import { MarketingConsentRow } from './MarketingConsentRow';
 
@@ -21,6 +23,8 @@ export function SettingsScreen({
 
   return (
     <Screen title={t('settings.title')}>
+      <PermissionBanner />
+
       <ListGroup title={t('settings.groups.account')}>
         <ListRow
           icon="person-outline"
@@ -36,6 +40,7 @@ export function SettingsScreen({
       </ListGroup>
 
       <ListGroup title={t('settings.groups.preferences')}>
+        <NotificationSettingsRow />
         <LanguageRow />
       </ListGroup>
 
