@@ -23,7 +23,7 @@ export function useOpenNotice(
     const { opens, needsInbox } = kindOf(data);
     const path = needsInbox && from === 'outside' ? INBOX : opens;
     const action = buildAction(`/${fillPath(path, data)}`);
-    const { name, params } = action.payload as Destination;
+    const { name, params } = (action as { payload: Destination }).payload;
     const top = navigation.getState()?.routes.at(-1);
     // Navigating would hand the open screen, and what is typed in it, to another record.
     const isSibling =
