@@ -5,7 +5,7 @@ BEGIN
   RETURN NEW;
 END $$;
 --> statement-breakpoint
-CREATE TRIGGER stamp_ticket BEFORE UPDATE OF status, qr_token ON tickets
+CREATE TRIGGER stamp_ticket BEFORE UPDATE OF status, qr_token, checked_in_by ON tickets
 FOR EACH ROW EXECUTE FUNCTION stamp_ticket();
 --> statement-breakpoint
 CREATE FUNCTION stamp_removed_ticket() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -17,5 +17,7 @@ export const movementSchema = z.object({
   payment_instructions: z.string().nullable(),
   /** Whether a candidacy may hold a criminal record certificate. */
   takes_certificates: z.boolean(),
+  /** How long a payment is kept, also after its payer's account is deleted. */
+  payment_retention_years: z.int(),
 });
 export type Movement = z.infer<typeof movementSchema>;

@@ -33,6 +33,7 @@ export const aMovement = (fields = {}) => ({
   privacy_notice_version: 1,
   takes_online_payments: true,
   takes_certificates: true,
+  payment_retention_years: 10,
   payment_instructions: null,
   ...fields,
 });

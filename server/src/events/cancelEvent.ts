@@ -1,7 +1,9 @@
 import { cancelEvent, eventProblems } from '@arengo/contract/events';
 import { eq } from 'drizzle-orm';
+import { removedTickets } from '../door/tables';
 import { tellOfCancellation } from '../eventNotices/kinds/eventCancelled';
-import type { Context } from '../platform/context';
+import { undoPayments } from '../payments/undoPayments';
+import type { Context, InTransaction } from '../platform/context';
 import { route } from '../platform/http/route';
 import { Refusal } from '../platform/refusal';
 import { releaseTickets } from '../tickets/releaseTickets';
@@ -28,6 +30,21 @@ export function applyCancellation(
   };
 }
 
+/** Someone who came in and then deleted their account has paid too. */
+async function refundDeletedHolders(
+  context: InTransaction,
+  eventId: string,
+): Promise<void> {
+  const removed = await context.db
+    .select()
+    .from(removedTickets)
+    .where(eq(removedTickets.event_id, eventId));
+  await undoPayments(
+    context,
+    removed.map(({ ticket_id }) => ticket_id),
+  );
+}
+
 export const cancelEventRoute = route(cancelEvent, (outer, { params, body }) =>
   outer.db.transaction(async (db) => {
     const context = { ...outer, db };
@@ -36,6 +53,7 @@ export const cancelEventRoute = route(cancelEvent, (outer, { params, body }) =>
 
     const cancelled = applyCancellation(context, event, body.reason);
     const released = await releaseTickets(context, event.id, 'event_cancelled');
+    await refundDeletedHolders(context, event.id);
     await db.update(events).set(cancelled).where(eq(events.id, event.id));
     await tellOfCancellation(context, cancelled, released);
     return showEvent(cancelled);

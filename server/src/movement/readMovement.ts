@@ -23,5 +23,6 @@ export async function readMovement({
     time_zone: settings.TIME_ZONE,
     takes_online_payments: settings.PAYMENT_GATEWAY_URL !== undefined,
     takes_certificates: settings.CANDIDACY_CERTIFICATE,
+    payment_retention_years: settings.PAYMENT_RETENTION_YEARS,
   };
 }

@@ -28,6 +28,7 @@ export interface NewNotices<Details> {
 export function insertNotices<Details>(
   kind: NoticeKind<Details>,
   { from, details, ...fields }: NewNotices<NoInfer<Details>>,
+  condition: SQL = sql`true`,
 ): SQL {
   const json = isSQLWrapper(details) ? details : JSON.stringify(details);
   // Updating waits for a sender that holds the first, which may have read the facts too early.
@@ -37,13 +38,17 @@ export function insertNotices<Details>(
     : sql`nothing`;
   return sql`
     insert into ${notices} (user_id, kind, topic, subject_id, key, send_at, sending_id, details)
-    select distinct on (1, 4, 5)
+    select * from (select distinct on (1, 4, 5)
       (${fields.userId})::uuid, ${kind.name}::text, ${kind.topic}::text,
       (${fields.subjectId})::uuid, (${fields.key ?? ''})::text, (${fields.sendAt})::timestamptz,
       (${fields.sendingId ?? null})::uuid, (${json ?? null})::jsonb
-    ${from && sql`from ${from}`}
+    ${from && sql`from ${from}`}) added(user_id)
+    where ${condition}
     on conflict (user_id, kind, subject_id, key) do ${onRepeat}`;
 }
+
+// Waits for an account that is being deleted and then skips it, where the foreign key would fail.
+const STILL_HAS_ACCOUNT = sql`exists (select from users where users.id = added.user_id for key share)`;
 
 /** Call it with the transaction that causes the notices. They are due at once unless `sendAt` is given. */
 export async function notify<Details>(
@@ -54,7 +59,11 @@ export async function notify<Details>(
   },
 ): Promise<void> {
   await db.execute(
-    insertNotices(kind, { ...added, sendAt: added.sendAt ?? clock.now() }),
+    insertNotices(
+      kind,
+      { ...added, sendAt: added.sendAt ?? clock.now() },
+      STILL_HAS_ACCOUNT,
+    ),
   );
 }
 

@@ -1,3 +1,12 @@
 import type { Feature } from '../platform/feature';
+import { deleteMyAccountRoute, deletePersonRoute } from './deleteAccount';
+import { exportMyDataRoute, exportPersonRoute } from './exportData';
 
-export const privacyFeature: Feature = {};
+export const privacyFeature: Feature = {
+  routes: [
+    exportMyDataRoute,
+    deleteMyAccountRoute,
+    exportPersonRoute,
+    deletePersonRoute,
+  ],
+};

@@ -16,8 +16,7 @@ const recordOf = async ({ id }) =>
   (
     await stack.query`select status, user_id, payer_name, payer_tax_code from payments where id = ${id}`
   )[0];
-const deleteAccount = ({ user }) =>
-  stack.query`delete from users where id = ${user.id}`;
+const deleteAccount = (person) => ok(person.delete('/me'));
 
 async function cancelPaidTicket(refundFault) {
   const event = await publishEvent(stack, { price_cents: 1250 });

@@ -1,5 +1,6 @@
 import { releaseComingTickets } from '@arengo/server/tickets/releaseComingTickets';
 import { book, callOff, holderOf, publishEvent } from '@arengo/test/events';
+import { queueBehind } from '@arengo/test/locks';
 import { join, openCheckout, settle } from '@arengo/test/payments';
 import { clientFor, onPostgres, stackForSuite } from '@arengo/test/vitest';
 import { sql } from 'drizzle-orm';
@@ -25,27 +26,7 @@ describe.runIf(onPostgres)('on two servers', () => {
     return seats;
   }
 
-  async function waitingForLocks() {
-    const [{ waiting }] = await stack.query`
-      select count(*)::int as waiting from pg_stat_activity
-      where datname = current_database() and wait_event_type = 'Lock'`;
-    return waiting;
-  }
-
-  /** Keeps `first` uncommitted until the calls have queued behind it, in order. */
-  async function behind(first, calls: (() => Promise<unknown>)[]) {
-    const replies = [];
-    await stack.context.db.transaction(async (tx) => {
-      await first(tx);
-      for (const call of calls) {
-        replies.push(call());
-        await expect
-          .poll(waitingForLocks)
-          .toBeGreaterThanOrEqual(replies.length);
-      }
-    });
-    return Promise.all(replies);
-  }
+  const behind = (first, calls) => queueBehind(stack, first, calls);
   const lockOf = (event) => (tx) =>
     tx.execute(sql`select from events where id = ${event.id} for update`);
 

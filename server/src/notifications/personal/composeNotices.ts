@@ -1,21 +1,14 @@
 import { MINUTE } from '@arengo/contract/time';
-import {
-  DrizzleQueryError,
-  and,
-  eq,
-  inArray,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Context } from '../../platform/context';
+import { isLockTimeout } from '../../platform/database/violations';
 import { topicIsOn } from '../audience';
 import { announceNotices } from '../inbox/liveInbox';
 import { handlingOf, type NoticeKind } from '../kinds';
 import { notices } from '../tables';
 import { addressed, stageSweep, type Claimed } from './stage';
 
-const LOCK_NOT_AVAILABLE = '55P03';
 const isWaiting = sql`${notices.state} = 'waiting'`;
 
 async function compose(
@@ -123,11 +116,7 @@ export const composeNotices = stageSweep({
         return compose({ ...context, db: tx }, kind, batch);
       });
     } catch (err) {
-      if (
-        err instanceof DrizzleQueryError &&
-        (err.cause as { code?: string }).code === LOCK_NOT_AVAILABLE
-      )
-        return 1;
+      if (isLockTimeout(err)) return 1;
       log.error({ err, kind: kind.name }, 'composing failed');
       // Scattered, so that one notice that can't be composed does not hold back its batch for good.
       await db

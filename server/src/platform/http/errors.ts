@@ -1,12 +1,14 @@
 import { problems, type ErrorBody } from '@arengo/contract/core';
 import { SECOND } from '@arengo/contract/time';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isPersonGone } from '../database/violations';
 import { Refusal } from '../refusal';
 import { requestLanguage } from './parse';
 
 /** Anything but a refusal or a malformed request is our fault, and is logged. */
 export function asRefusal(thrown: unknown, request: FastifyRequest): Refusal {
   if (thrown instanceof Refusal) return thrown;
+  if (isPersonGone(thrown)) return new Refusal(problems.not_found);
   const status = (thrown as Partial<FastifyError>).statusCode ?? 500;
   if (status === 413) return new Refusal(problems.request_too_large);
   if (status < 500)
