@@ -3,6 +3,7 @@ import { movement } from '@arengo/server/movement/tables';
 import type { Context } from '@arengo/server/platform/context';
 import { sql } from 'drizzle-orm';
 import { rm } from 'node:fs/promises';
+import { seedCandidacies } from './candidacies';
 import { seedDocuments } from './documents';
 import { seedEvents, type DemoEvents } from './events';
 import { seedMemberships } from './memberships';
@@ -21,6 +22,7 @@ export interface Demo {
 const SEEDERS: ((context: Context, demo: Demo) => Promise<void>)[] = [
   seedMovement,
   seedMemberships,
+  seedCandidacies,
   seedTickets,
   seedNews,
   seedDocuments,
