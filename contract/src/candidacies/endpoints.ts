@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import {
   defineEndpoint,
   idParams,
@@ -85,11 +86,14 @@ export const getAttachmentFile = defineEndpoint({
   produces: 'application/octet-stream',
 });
 
-export const queueFilterSchema = pageQuery.extend({
+export const queueStatusSchema = candidacyStatusSchema.exclude(['draft']);
+
+const queueFilterSchema = pageQuery.extend({
   /** Left out, those that wait for a reviewer: submitted and under review. */
-  status: candidacyStatusSchema.exclude(['draft']).optional(),
+  status: queueStatusSchema.optional(),
   election_type: electionTypeSchema.optional(),
 });
+export type QueueFilter = z.input<typeof queueFilterSchema>;
 
 export const listReviewQueue = defineEndpoint({
   method: 'GET',

@@ -26,6 +26,12 @@ export const draftSchema = z
   .partial();
 export type Draft = z.infer<typeof draftSchema>;
 
+export function changesDraft(saved: Draft, edits: Draft): boolean {
+  return draftSchema
+    .keyof()
+    .options.some((name) => name in edits && edits[name] !== saved[name]);
+}
+
 /** What an application must hold to be submitted: its texts, and `documentsAmong` its files. */
 export const submissionSchema = z.object({
   election_type: electionTypeSchema.nullable().pipe(electionTypeSchema),

@@ -20,6 +20,11 @@ const EVENT = { opens: 'events/:event_id', refreshes };
 const TICKET = { opens: 'tickets/:ticket_id', refreshes };
 
 export const NOTICE_KINDS: Partial<Record<string, NoticeKind>> = {
+  candidacy_status: {
+    icon: 'ribbon-outline',
+    opens: 'candidacies/:candidacy_id',
+    refreshes: ['Candidacy'],
+  },
   event_new: { ...EVENT, icon: 'calendar-outline' },
   event_changed: { ...EVENT, icon: 'time-outline', tone: 'warn' },
   event_cancelled: { ...EVENT, icon: 'close-circle-outline', tone: 'bad' },

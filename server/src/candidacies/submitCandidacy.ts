@@ -1,11 +1,10 @@
 import {
   candidacyProblems,
+  changesDraft,
   documentsAmong,
-  draftSchema,
   isEditable,
   submissionSchema,
   submitCandidacy,
-  type Draft,
 } from '@arengo/contract/candidacies';
 import { eq } from 'drizzle-orm';
 import { parsePart } from '../platform/http/parse';
@@ -14,17 +13,8 @@ import { Refusal } from '../platform/refusal';
 import { changeStatus } from './changeStatus';
 import { lockCandidacy } from './lockCandidacy';
 import { readCandidacy } from './readCandidacy';
-import { candidacies, type CandidacyRow } from './tables';
+import { candidacies } from './tables';
 import { ownCandidacy } from './visibility';
-
-/** Other words than those submitted are no repeat: answering "done" would lose them. */
-function isRepeat(candidacy: CandidacyRow, edits: Draft): boolean {
-  const edited = { ...candidacy, ...edits };
-  return (
-    candidacy.status === 'submitted' &&
-    draftSchema.keyof().options.every((key) => edited[key] === candidacy[key])
-  );
-}
 
 export const submitCandidacyRoute = route(
   submitCandidacy,
@@ -33,7 +23,9 @@ export const submitCandidacyRoute = route(
       const context = { ...outer, db };
       const candidacy = await lockCandidacy(db, ownCandidacy(caller, id));
       const saved = await readCandidacy(context, caller, id);
-      if (isRepeat(candidacy, body)) return saved;
+      // With other words it is no repeat, and answering as if it were would lose them.
+      if (saved.status === 'submitted' && !changesDraft(candidacy, body))
+        return saved;
 
       if (!isEditable(candidacy.status))
         throw new Refusal(candidacyProblems.status_not_allowed);

@@ -1,3 +1,133 @@
 import type { candidacies as english } from '../en/candidacies';
 
-export const candidacies: typeof english = {};
+export const candidacies: typeof english = {
+  title: 'Candidatura',
+  start: 'Nuova candidatura',
+  untitled: 'Collegio da indicare',
+  noElection: 'Elezione da scegliere',
+  updated: 'Aggiornata {{moment}}',
+  empty: {
+    title: 'Candidati alle elezioni',
+    message:
+      'Chi ha la tessera può proporsi. Racconta dove e perché, e allega documento e curriculum.',
+  },
+  membersOnly: {
+    title: 'Per chi ha la tessera',
+    message:
+      'Puoi già preparare una bozza. Per inviarla serve la tessera di quest’anno.',
+    action: 'Iscriviti al movimento',
+  },
+  elections: {
+    municipal: 'Elezioni comunali',
+    regional: 'Elezioni regionali',
+    national: 'Elezioni politiche',
+    european: 'Elezioni europee',
+  },
+  statuses: {
+    draft: 'Bozza',
+    submitted: 'Inviata',
+    under_review: 'In esame',
+    needs_info: 'Da integrare',
+    accepted: 'Accolta',
+    rejected: 'Non accolta',
+    withdrawn: 'Ritirata',
+  },
+  fields: {
+    election_type: 'Elezione',
+    constituency: 'Collegio',
+    motivation: 'Motivazione',
+    bio: 'Breve biografia',
+  },
+  form: {
+    editTitle: 'Modifica candidatura',
+    constituencyHint: 'Il comune, il collegio o la regione in cui ti candidi.',
+    motivationHint: 'Perché vuoi candidarti, in almeno {{least}} caratteri.',
+    bioHint: 'Lavoro, studi e impegno civico.',
+    saveDraft: 'Salva bozza',
+    draftSaved: 'Bozza salvata',
+    editsSaved: 'Modifiche salvate. Reinviala quando vuoi.',
+    submit: 'Invia',
+    resubmit: 'Reinvia',
+    submitted: 'Candidatura inviata',
+  },
+  files: {
+    title: 'Allegati',
+    rules:
+      'Fino a {{most}} file da {{size}} l’uno: PDF, JPEG o PNG. Potete aprirli solo tu e chi esamina le candidature.',
+    kinds: {
+      id_document: 'Documento d’identità',
+      cv: 'Curriculum',
+      certificate: 'Certificato penale',
+    },
+    optional: '{{kind}} (facoltativo)',
+    chooseFile: 'Allega file',
+    choosePhoto: 'Allega foto',
+    attached: 'Aggiunto {{moment}}',
+    sending: 'Invio in corso',
+    opening: 'Apertura in corso',
+    notSent: 'Non allegato',
+    sendAgain: 'Invia di nuovo',
+    stop: 'Interrompi l’invio',
+    dismiss: 'Lascia stare',
+    remove: 'Rimuovi',
+    removeTitle: 'Rimuovere questo file?',
+    removeMessage:
+      'Viene eliminato dalla candidatura. L’originale resta sul tuo telefono.',
+  },
+  timeline: {
+    note: 'Nota di chi esamina',
+    today: 'Oggi, {{time}}',
+    draft: 'Non ancora inviata',
+    draftHint: 'La vedi solo tu finché non la invii.',
+    decision: 'Esito',
+    decisionHint: 'La risposta comparirà qui.',
+  },
+  continueDraft: 'Continua la bozza',
+  editAndResubmit: 'Integra e reinvia',
+  withdrawal: {
+    action: 'Ritira',
+    title: 'Ritirare la candidatura?',
+    message:
+      'Non si può tornare indietro. Potrai sempre presentarne una nuova.',
+    confirm: 'Ritira la candidatura',
+    keep: 'Mantienila',
+    done: 'Candidatura ritirata',
+  },
+  queue: {
+    title: 'Esame candidature',
+    status: 'Stato',
+    waiting: 'Da esaminare',
+    allElections: 'Ogni elezione',
+    submitted: 'Inviata {{moment}}',
+    nothing: {
+      title: 'Niente da esaminare',
+      message: 'Le nuove candidature compaiono qui, dalla più vecchia.',
+      action: 'Ricontrolla',
+    },
+    noMatch: {
+      title: 'Nessuna candidatura trovata',
+      message: 'Prova con un altro stato o un’altra elezione.',
+      action: 'Togli i filtri',
+    },
+  },
+  review: {
+    member: 'Tessera valida',
+    notMember: 'Senza tessera valida',
+    action: 'Cambia stato',
+    title: 'La tua decisione',
+    choices: {
+      under_review: 'Fai sapere che la stai leggendo.',
+      needs_info: 'Potrà modificarla e reinviarla.',
+      accepted: 'La decisione è definitiva.',
+      rejected: 'La decisione è definitiva.',
+    },
+    note: 'Nota per chi si candida',
+    noteHint: 'Non vedrà il tuo nome.',
+    save: 'Salva e avvisa',
+    done: 'Stato salvato',
+    changed: 'Cambiata nel frattempo: {{status}}',
+    changedBy:
+      'Da {{name}}, {{moment}}. La tua decisione non è stata salvata e la nota è ancora qui.',
+    chooseStatus: 'Scegli uno stato.',
+  },
+};
