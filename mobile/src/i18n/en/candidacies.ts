@@ -3,11 +3,11 @@ export const candidacies = {
   start: 'New application',
   untitled: 'No constituency yet',
   noElection: 'No election chosen',
-  updated: 'Updated {{moment}}',
+  updated: 'Updated · {{when}}',
   empty: {
     title: 'Stand for election',
     message:
-      'Any member can apply to be a candidate. Say where and why, and attach your ID and CV.',
+      'Any member can apply. Say where and why, and attach your ID and CV.',
   },
   membersOnly: {
     title: 'For members',
@@ -39,7 +39,7 @@ export const candidacies = {
   form: {
     editTitle: 'Edit application',
     constituencyHint: 'The town, district or region where you would stand.',
-    motivationHint: 'Why you want to stand, in at least {{least}} characters.',
+    motivationHint: 'Why you? At least {{least}} characters.',
     bioHint: 'Your work, studies and civic experience.',
     saveDraft: 'Save draft',
     draftSaved: 'Draft saved',
@@ -60,7 +60,7 @@ export const candidacies = {
     optional: '{{kind}} (optional)',
     chooseFile: 'Add a file',
     choosePhoto: 'Add a photo',
-    attached: 'Added {{moment}}',
+    attached: 'Added · {{when}}',
     sending: 'Sending',
     opening: 'Opening',
     notSent: 'Not attached',
@@ -95,7 +95,7 @@ export const candidacies = {
     status: 'Status',
     waiting: 'To review',
     allElections: 'All elections',
-    submitted: 'Submitted {{moment}}',
+    submitted: 'Submitted · {{when}}',
     nothing: {
       title: 'Nothing to review',
       message: 'New applications appear here, oldest first.',

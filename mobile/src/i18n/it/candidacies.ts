@@ -5,7 +5,7 @@ export const candidacies: typeof english = {
   start: 'Nuova candidatura',
   untitled: 'Collegio da indicare',
   noElection: 'Elezione da scegliere',
-  updated: 'Aggiornata {{moment}}',
+  updated: 'Aggiornata · {{when}}',
   empty: {
     title: 'Candidati alle elezioni',
     message:
@@ -40,8 +40,8 @@ export const candidacies: typeof english = {
   },
   form: {
     editTitle: 'Modifica candidatura',
-    constituencyHint: 'Il comune, il collegio o la regione in cui ti candidi.',
-    motivationHint: 'Perché vuoi candidarti, in almeno {{least}} caratteri.',
+    constituencyHint: 'Il comune o il territorio in cui ti candidi.',
+    motivationHint: 'Perché tu? Almeno {{least}} caratteri.',
     bioHint: 'Lavoro, studi e impegno civico.',
     saveDraft: 'Salva bozza',
     draftSaved: 'Bozza salvata',
@@ -62,7 +62,7 @@ export const candidacies: typeof english = {
     optional: '{{kind}} (facoltativo)',
     chooseFile: 'Allega file',
     choosePhoto: 'Allega foto',
-    attached: 'Aggiunto {{moment}}',
+    attached: 'Aggiunto · {{when}}',
     sending: 'Invio in corso',
     opening: 'Apertura in corso',
     notSent: 'Non allegato',
@@ -98,7 +98,7 @@ export const candidacies: typeof english = {
     status: 'Stato',
     waiting: 'Da esaminare',
     allElections: 'Ogni elezione',
-    submitted: 'Inviata {{moment}}',
+    submitted: 'Inviata · {{when}}',
     nothing: {
       title: 'Niente da esaminare',
       message: 'Le nuove candidature compaiono qui, dalla più vecchia.',

@@ -38,7 +38,7 @@ export function AttachmentRow({ attachment, inField }: Props): ReactElement {
   const name = t(`candidacies.files.kinds.${kind}`);
   const facts = `${FILE_TYPES[mime]} · ${format.fileSize(size_bytes)}`;
   const added = t('candidacies.files.attached', {
-    moment: format.moment(created_at),
+    when: format.ago(created_at),
   });
   const { open, progress, error } = useDownload({
     endpoint: getAttachmentFile,

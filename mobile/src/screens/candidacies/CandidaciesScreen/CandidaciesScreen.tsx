@@ -43,7 +43,7 @@ export function CandidaciesScreen({
             <CandidacyHeadline candidacy={candidacy} />
             <Text variant="small" color="textSoft">
               {t('candidacies.updated', {
-                moment: format.moment(candidacy.updated_at),
+                when: format.ago(candidacy.updated_at),
               })}
             </Text>
             {candidacy.status === 'needs_info' && (

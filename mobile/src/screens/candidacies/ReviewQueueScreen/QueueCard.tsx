@@ -28,7 +28,7 @@ export function QueueCard({
           <Text variant="small" color="textSoft">
             {submitted_at &&
               t('candidacies.queue.submitted', {
-                moment: format.moment(submitted_at),
+                when: format.ago(submitted_at),
               })}
           </Text>
         </View>
