@@ -4,15 +4,15 @@ import { route } from '@arengo/server/platform/http/route';
 import { Refusal } from '@arengo/server/platform/refusal';
 import { newSecret } from '@arengo/server/platform/tokens';
 import Fastify from 'fastify';
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 import type { StandIn, StandInOptions } from '../standIn';
 import { serveApi, type Faults } from './api';
 import { canSettle, checkoutPage } from './checkoutPage';
 import { openLedger, type Entry, type Ledger } from './ledger';
+import { signedWebhook } from './webhook';
 
 const outcomeSchema = z.enum(['succeeded', 'failed', 'pending']);
 type Outcome = z.infer<typeof outcomeSchema>;
@@ -51,22 +51,9 @@ export async function startPaymentStandIn({
   const port = (): number => (http.server.address() as AddressInfo).port;
 
   async function sendWebhook(id: string): Promise<void> {
-    const body = JSON.stringify({ type: 'checkout.updated', data: { id } });
-    const messageId = randomUUID();
-    const sentAt = new Date();
     await fetch(`${localUrl}/payments/webhook`, {
       method: 'POST',
-      body,
-      headers: {
-        'content-type': 'application/json',
-        'webhook-id': messageId,
-        'webhook-timestamp': String(Math.floor(sentAt.getTime() / SECOND)),
-        'webhook-signature': new Webhook(webhookSecret).sign(
-          messageId,
-          sentAt,
-          body,
-        ),
-      },
+      ...signedWebhook(id, webhookSecret),
       signal: AbortSignal.timeout(30 * SECOND),
     })
       .then((response) => response.text())
