@@ -3,15 +3,20 @@ import {
   startThreadWithPicture,
   type NewThread,
 } from '@arengo/contract/community';
+import { HOUR } from '@arengo/contract/time';
 import type { InTransaction } from '../platform/context';
 import { pictureRatio } from '../platform/files/pictures';
 import { receiveUpload } from '../platform/files/receiveUpload';
 import { discardFiles, pathOf } from '../platform/files/storage';
 import type { Caller } from '../platform/http/access';
 import { route, type Answer } from '../platform/http/route';
+import { spend } from '../platform/rateLimit';
 import { checkRight, spendPost } from './postingRight';
 import { readThread } from './readThreads';
 import { posts } from './tables';
+
+// A refused picture uses none of the hour's posts, yet costs as much to read.
+const PICTURES = { name: 'thread pictures', allowed: 30, perMs: HOUR };
 
 interface Draft extends NewThread {
   id: string;
@@ -50,6 +55,7 @@ export const startThreadRoutes = [
     const id = newId();
     // Asked early too, so that no picture is scaled for someone who can't post it.
     await checkRight(context, caller.id, id);
+    await spend(context, PICTURES, caller.id);
     const rules = { ...startThreadWithPicture.upload, scaleDown: true };
     return receiveUpload(context, request, rules, async (db, picture) =>
       addThread({ ...context, db }, caller, {

@@ -22,8 +22,8 @@ async function storedFiles() {
   return readdir(stack.context.settings.FILES_DIR).catch(() => []);
 }
 
-async function pngClaiming(width: number, height: number) {
-  const png = await plainPicture(1, 1).png().toBuffer();
+async function pngClaiming(width: number, height: number, progressive = false) {
+  const png = await plainPicture(1, 1).png({ progressive }).toBuffer();
   png.writeUInt32BE(width, 16);
   png.writeUInt32BE(height, 20);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
@@ -91,6 +91,11 @@ test('a repeated upload keeps one file, which goes with its thread', async () =>
 
 test.each([
   ['too many pixels', 'picture_too_large', () => pngClaiming(20_000, 20_000)],
+  [
+    'a vast interlaced picture',
+    'picture_too_large',
+    () => pngClaiming(8000, 8000, true),
+  ],
   ['an endless strip', 'picture_too_large', () => pngClaiming(1, 60_000)],
   [
     'half a photo',
@@ -118,4 +123,11 @@ test('someone who can’t post is told so before their file is read', async () =
   expect((await send(ada, Buffer.alloc(5 * 2 ** 20))).body.code).toBe(
     'posting_suspended',
   );
+});
+
+test('one person can try thirty pictures an hour', async () => {
+  const ada = await stack.person();
+  for (let tries = 0; tries < 30; tries += 1)
+    expect((await send(ada, '')).status).toBe(400);
+  expect((await send(ada, '')).status).toBe(429);
 });

@@ -5,6 +5,8 @@ import { Refusal } from '../refusal';
 
 // Above a 108-megapixel phone camera, and far below what would exhaust memory.
 const MOST_PIXELS = 120_000_000;
+// A progressive picture can't be scaled as it is read, and is unpacked whole.
+const MOST_PROGRESSIVE_PIXELS = 25_000_000;
 const LONGEST_SIDE = 30_000;
 const SHOWN_SIDE = 1600;
 
@@ -17,10 +19,13 @@ function refuseAsDamaged(): never {
 
 /** Reads only the header, so an absurd picture is refused before it is unpacked. */
 export async function checkPicture(file: string): Promise<void> {
-  const { width, height } = await sharp(file, { limitInputPixels: false })
+  const { width, height, isProgressive } = await sharp(file, {
+    limitInputPixels: false,
+  })
     .metadata()
     .catch(refuseAsDamaged);
-  if (width * height > MOST_PIXELS || Math.max(width, height) > LONGEST_SIDE)
+  const mostPixels = isProgressive ? MOST_PROGRESSIVE_PIXELS : MOST_PIXELS;
+  if (width * height > mostPixels || Math.max(width, height) > LONGEST_SIDE)
     throw new Refusal(uploadProblems.picture_too_large);
 }
 
