@@ -43,6 +43,11 @@ export const NOTICE_KINDS: Partial<Record<string, NoticeKind>> = {
     opens: 'card',
     refreshes: ['Card'],
   },
+  thread_reply: {
+    icon: 'chatbubbles-outline',
+    opens: 'threads/:thread_id',
+    refreshes: ['Thread'],
+  },
 };
 
 /** A test, or a kind that is newer than the app, is read in the inbox. */

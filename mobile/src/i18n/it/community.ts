@@ -1,3 +1,128 @@
 import type { community as english } from '../en/community';
 
-export const community: typeof english = {};
+export const community: typeof english = {
+  deletedUser: 'Utente eliminato',
+  hidden: 'Nascosto',
+  hiddenNote: 'Questo messaggio è stato segnalato e gli altri non lo vedono.',
+  picture: 'Immagine allegata',
+  pictureFailed: 'Immagine non caricata',
+  feed: {
+    visitorTitle: 'Entra nella conversazione',
+    visitorMessage:
+      'Qui chi sostiene il movimento condivide idee, passaggi e progetti. Accedi per leggere e partecipare.',
+    emptyTitle: 'Ancora nessuna discussione',
+    emptyMessage: 'Fai una domanda, offri un passaggio o proponi un’idea.',
+    start: 'Apri una discussione',
+    replies_zero: 'Nessuna risposta',
+    replies_one: '{{count}} risposta',
+    replies_other: '{{count}} risposte',
+  },
+  newThread: {
+    title: 'Nuova discussione',
+    titleField: 'Titolo',
+    bodyField: 'Testo',
+    addPicture: 'Aggiungi un’immagine',
+    removePicture: 'Rimuovi l’immagine',
+    note: 'Chiunque abbia un account può leggerti, con nome e iniziale del cognome. Sii gentile e non scrivere dati di altre persone.',
+    sending: 'Invio dell’immagine',
+    submit: 'Pubblica',
+  },
+  thread: {
+    title: 'Discussione',
+    replies: 'Risposte',
+    noReplies: 'Ancora nessuna risposta. La prima può essere la tua.',
+    earlier: 'Mostra le risposte precedenti',
+    latest: 'Vai all’ultima risposta',
+    write: 'Scrivi una risposta',
+    send: 'Invia',
+  },
+  menu: {
+    open: 'Opzioni per il messaggio di {{name}}',
+    title: 'Messaggio di {{name}}',
+    ownTitle: 'Il tuo messaggio',
+    delete: 'Elimina',
+    deleteTitle: {
+      thread: 'Vuoi eliminare la discussione?',
+      reply: 'Vuoi eliminare la risposta?',
+    },
+    deleteMessage: {
+      thread: 'Spariranno anche le risposte. Non si può annullare.',
+      reply: 'Non si può annullare.',
+    },
+    deleted: 'Messaggio eliminato',
+    report: 'Segnala',
+    reportDetail: 'Chiedi alla moderazione di controllarlo',
+    block: 'Blocca',
+    blockDetail: 'Non vedrai più ciò che scrive',
+    blockTitle: 'Vuoi bloccare {{name}}?',
+    blockMessage:
+      'Non vedrai i suoi messaggi né riceverai avvisi delle sue risposte, e non lo saprà. Puoi ripensarci da Altro, in Persone bloccate.',
+    blocked: 'Hai bloccato {{name}}',
+  },
+  report: {
+    title: 'Che cosa non va?',
+    note: 'Chi l’ha scritto non saprà chi lo segnala.',
+    reasons: {
+      spam: 'Spam o pubblicità',
+      abuse: 'Insulti, minacce o odio',
+      private_details: 'Dati privati di qualcuno',
+      misleading: 'Falso o ingannevole',
+      other: 'Un altro motivo',
+    },
+    ownWords: 'Il tuo motivo',
+    submit: 'Invia la segnalazione',
+    sent: 'Segnalazione inviata alla moderazione',
+  },
+  blocked: {
+    title: 'Persone bloccate',
+    emptyTitle: 'Nessuna persona bloccata',
+    emptyMessage: 'Per bloccare qualcuno, apri il menu di un suo messaggio.',
+    unblock: 'Sblocca',
+    unblocked: 'Hai sbloccato {{name}}',
+  },
+  moderation: {
+    title: 'Moderazione',
+    reported: 'Segnalazioni',
+    suspended: 'Sospensioni',
+    emptyTitle: 'Niente da decidere',
+    emptyMessage: 'I messaggi compaiono qui quando qualcuno li segnala.',
+    checkAgain: 'Controlla di nuovo',
+    replyIn: 'Risposta in «{{title}}»',
+    reports_one: '{{count}} segnalazione',
+    reports_other: '{{count}} segnalazioni',
+    held: 'Nascosto finché non decidi',
+    visible: 'Ancora visibile',
+    authorSuspended: 'Account sospeso',
+    openThread: 'Apri la discussione',
+    dismiss: 'Archivia',
+    hide: 'Nascondi',
+    confirm: {
+      hide: {
+        title: 'Vuoi nascondere il messaggio?',
+        message:
+          'Lo vedrà solo chi l’ha scritto, indicato come nascosto. Non si può annullare.',
+        action: 'Nascondi il messaggio',
+        done: 'Messaggio nascosto',
+      },
+      dismiss: {
+        title: 'Vuoi archiviare le segnalazioni?',
+        message:
+          'Tutti vedranno il messaggio, e le stesse persone non potranno segnalarlo di nuovo.',
+        action: 'Archivia le segnalazioni',
+        done: 'Segnalazioni archiviate',
+      },
+      suspend: {
+        title: 'Vuoi sospendere {{name}}?',
+        message:
+          'Potrà leggere, ma non scrivere finché la moderazione non revoca la sospensione.',
+        action: 'Sospendi l’account',
+        done: 'Hai sospeso {{name}}',
+      },
+    },
+    noneSuspendedTitle: 'Nessuna sospensione',
+    noneSuspendedMessage:
+      'Puoi sospendere chi ha scritto un messaggio segnalato.',
+    lift: 'Revoca',
+    lifted: '{{name}} può di nuovo scrivere',
+  },
+};
