@@ -5,6 +5,7 @@ import { sql } from 'drizzle-orm';
 import { rm } from 'node:fs/promises';
 import { seedCandidacies } from './candidacies';
 import { seedDocuments } from './documents';
+import { seedCommunity } from './community';
 import { seedEvents, type DemoEvents } from './events';
 import { seedMemberships } from './memberships';
 import { seedMovement } from './movement';
@@ -24,6 +25,7 @@ const SEEDERS: ((context: Context, demo: Demo) => Promise<void>)[] = [
   seedMemberships,
   seedCandidacies,
   seedTickets,
+  seedCommunity,
   seedNews,
   seedDocuments,
   seedSupport,

@@ -1,4 +1,10 @@
 import { getMe, signInWithPassword } from '@arengo/contract/accounts';
+import {
+  listThreads,
+  postReply,
+  reportPost,
+  threadSocket,
+} from '@arengo/contract/community';
 import { errorSchema, fillPath, qrKindOf } from '@arengo/contract/core';
 import { getEvent, listEvents } from '@arengo/contract/events';
 import { getCard, listOffers } from '@arengo/contract/membership';
@@ -16,7 +22,7 @@ import { fixedApi } from '../app/fixedApi';
 const credentials = { body: { login: 'anyone', password: 'anything' } };
 
 function connect(fault?) {
-  const { http, payments } = fixedApi(fault);
+  const { http, payments, realtime } = fixedApi(fault);
   const send = (endpoint, { params, ...parts } = {}) =>
     http.send({
       method: endpoint.method,
@@ -27,7 +33,7 @@ function connect(fault?) {
     });
   const call = async (endpoint, request?) =>
     endpoint.reply.parse((await send(endpoint, request)).body);
-  return { send, call, payments };
+  return { send, call, payments, realtime };
 }
 
 test('signs in, browses and shows a card, in the contract’s shapes', async () => {
@@ -83,4 +89,26 @@ test.each([
 
 test('plays a timeout', async () => {
   await expect(connect('timeout').send(listNews)).rejects.toThrow('Timed out');
+});
+
+test('a thread’s socket hears replies come and go, until it is closed', async () => {
+  const { call, send, realtime } = connect();
+  const [{ id }] = (await call(listThreads)).items;
+  const request = { params: { id }, body: { body: 'Hello' } };
+  const heard = [];
+  const close = realtime.connect(`/ws/threads/${id}`, 'token', {
+    onReady() {},
+    onMessage: (message) => heard.push(threadSocket.message.parse(message)),
+  });
+  const reply = await call(postReply, request);
+  await send(reportPost, {
+    body: { target_type: 'reply', target_id: reply.id, reason: 'spam' },
+  });
+  close();
+  await call(postReply, request);
+
+  expect(heard).toEqual([
+    { type: 'reply.created', reply },
+    { type: 'reply.hidden', reply_id: reply.id },
+  ]);
 });

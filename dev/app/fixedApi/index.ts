@@ -1,20 +1,28 @@
 import type { Services } from '../../../mobile/src/services/Services';
+import { localRealtime } from '../localRealtime';
 import { accountAnswers } from './accountAnswers';
+import { communityAnswers } from './communityAnswers';
 import { contentAnswers } from './contentAnswers';
 import { fixedTransport, type Fault } from './fixedTransport';
 import { ticketAnswers } from './ticketAnswers';
 
-/** Runs the app with no server: fixed replies, sockets that stay silent and payments that succeed. */
+/** Runs the app with no server: fixed replies, sockets in memory and payments that succeed. */
 export function fixedApi(
   fault?: Fault,
 ): Pick<Services, 'http' | 'realtime' | 'payments'> {
   const tickets = ticketAnswers();
+  const realtime = localRealtime();
   return {
     http: fixedTransport(
-      [...accountAnswers(), ...contentAnswers, ...tickets.answers],
+      [
+        ...accountAnswers(),
+        ...contentAnswers,
+        ...tickets.answers,
+        ...communityAnswers(realtime),
+      ],
       fault,
     ),
-    realtime: { connect: () => () => {} },
+    realtime,
     payments: {
       start: async (_purpose, refId) => ({
         paymentId: refId,
