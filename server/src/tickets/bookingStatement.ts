@@ -8,43 +8,61 @@ import { tickets } from './tables';
 import { isLive, isUnpaid } from './ticketStates';
 
 const eventId = sql`${sql.placeholder('eventId')}::uuid`;
-const userId = sql`${sql.placeholder('userId')}::uuid`;
 const now = sql`${sql.placeholder('now')}::timestamptz`;
+// As subqueries, since PostgreSQL plans anew each time when it can see an array's length.
+const userIds = sql`(select ${sql.placeholder('userIds')}::uuid[])`;
+const qrTokens = sql`(select ${sql.placeholder('qrTokens')}::text[])`;
 
 const STEPS = {
+  asking: sql`
+    select * from unnest(${userIds}, ${qrTokens}) with ordinality line (user_id, qr_token, place)`,
+
   held: sql`
     select * from tickets
-    where event_id = ${eventId} and user_id = ${userId} and ${isLive}`,
+    where event_id = ${eventId} and user_id = any(array(select user_id from asking)) and ${isLive}`,
 
-  // Read only for a members-only event. The lock makes a revocation wait, and so find this ticket.
-  membership: sql`
-    select from memberships
-    where user_id = ${userId} and year = ${sql.placeholder('year')} and status = 'active'
+  newcomers: sql`select * from asking where user_id not in (select user_id from held)`,
+
+  // Read only for a members-only event. The lock makes a revocation wait, and so find these tickets.
+  members: sql`
+    select user_id from memberships
+    where user_id = any(array(select user_id from newcomers)) and year = ${sql.placeholder('year')} and status = 'active'
     for share`,
 
   overdue: sql`
     select from tickets
     where event_id = ${eventId} and ${isUnpaid} and hold_expires_at <= ${now}`,
 
-  seat: sql`
-    update events set seats_taken = seats_taken + 1
+  // Counting the members locks them all before the event, in the order that a revocation takes.
+  locked: sql`
+    select capacity, seats_taken, members_only from events
     where id = ${eventId} and status = 'published' and starts_at > ${now}
       and (capacity is null or seats_taken < capacity)
-      and (not members_only or exists (table membership))
-      and not exists (table held)
-    returning *`,
+      and case when members_only then (select count(*) > 0 from members) else exists (table newcomers) end
+    for no key update`,
+
+  seated: sql`
+    select user_id, qr_token from locked, newcomers
+    where not members_only or user_id in (table members)
+    order by place limit (select capacity - seats_taken from locked)`,
+
+  // The capacity is copied too, since the check constraint is first tried on the row as it was before the lock.
+  counted: sql`
+    update events set seats_taken = locked.seats_taken + (select count(*) from seated), capacity = locked.capacity
+    from locked where id = ${eventId}
+    returning events.*`,
 
   // No ON CONFLICT: a duplicate has to fail, or the seat counted above would stay taken.
   booked: sql`
     insert into tickets (event_id, user_id, qr_token, price_cents, status, booked_at, hold_expires_at)
-    select id, ${userId}, ${sql.placeholder('qrToken')}, price_cents,
+    select id, user_id, qr_token, price_cents,
       case when price_cents = 0 then 'valid' else 'pending_payment' end,
       case when price_cents = 0 then ${now} end,
       case when price_cents > 0 then ${sql.placeholder('holdUntil')}::timestamptz end
-    from seat
+    from counted, seated
     returning *`,
 
-  confirmation: insertNotices(ticketBooked, {
+  confirmations: insertNotices(ticketBooked, {
     from: sql`booked where status = 'valid'`,
     userId: sql`user_id`,
     subjectId: sql`id`,
@@ -53,18 +71,18 @@ const STEPS = {
 
   answered: sql`
     delete from seat_requests
-    where event_id = ${eventId} and user_id = ${userId} and exists (table booked)`,
+    where event_id = ${eventId} and user_id = any(array(select user_id from booked))`,
 
   // A statement doesn't see its own writes, so these two stand for the tables as it leaves them.
   events: sql`
-    table seat
-    union all select * from events where id = ${eventId} and not exists (table seat)`,
+    table counted
+    union all select * from events where id = ${eventId} and not exists (table counted)`,
   tickets: sql`table booked union all table held`,
 };
 
 /**
- * The whole of a booking, so that the event's row is locked for no round trip.
- * For a person who has a ticket, or an event that is full, it writes nothing.
+ * The whole of a group's bookings, first come first served, so that the event's row is
+ * locked for no round trip. For those who have a ticket, or an event that is full, it writes nothing.
  */
 export const bookingStatement = prepared((db) =>
   db
@@ -74,12 +92,14 @@ export const bookingStatement = prepared((db) =>
       ),
     )
     .select({
+      userId: sql<string>`asking.user_id`,
       event: eventOutline,
       ticket: tickets,
-      isMember: sql<boolean>`${events.members_only} and exists (table membership)`,
+      isMember: sql<boolean>`${events.members_only} and asking.user_id in (table members)`,
       hasOverdueHolds: sql<boolean>`${tickets.id} is null and exists (table overdue)`,
     })
     .from(events)
-    .leftJoin(tickets, sql`true`)
-    .prepare('book_seat'),
+    .crossJoin(sql`asking`)
+    .leftJoin(tickets, sql`${tickets.user_id} = asking.user_id`)
+    .prepare('book_seats'),
 );
