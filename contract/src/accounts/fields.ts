@@ -76,5 +76,5 @@ export const newAccountSchema = z.object({
   ),
   marketing_consent: z.boolean().default(false),
   /** The notice that was on screen. Left out, it is taken to be the current one. */
-  privacy_notice_version: z.int().optional(),
+  privacy_notice_version: z.int32().optional(),
 });

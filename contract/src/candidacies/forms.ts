@@ -72,7 +72,7 @@ export const reviewSchema = z
     status: reviewStatusSchema,
     note: proseSchema(0, CANDIDACY_LIMITS.note).nullish(),
     /** That of the application as the reviewer read it. Any other is refused. */
-    version: z.int().optional(),
+    version: z.int32().optional(),
   })
   .refine(({ status, note }) => status !== 'needs_info' || Boolean(note), {
     path: ['note'],
