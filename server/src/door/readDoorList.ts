@@ -11,6 +11,7 @@ import { tickets } from '../tickets/tables';
 import { countDoor } from './countDoor';
 import { openDoorList, readDoorEntries } from './doorEntries';
 import { canContinueFrom, unseenAt } from './listVersion';
+import { sharedCounts } from './sharedCounts';
 import { holderChanges, removedTickets } from './tables';
 
 /** About 60 KB once compressed, which a weak signal can still carry before the request times out. */
@@ -54,7 +55,9 @@ export const getDoorListRoute = route(
     const { db } = context;
     // The version comes first: whatever commits during the reading is then sent again, not missed.
     const { event, version } = await openDoorList(context, params.id);
-    const { entries, ...counts } = await countDoor(db, event.id);
+    // Every door asks for changes each time the counts move.
+    const count = query.since ? sharedCounts : countDoor;
+    const { entries, ...counts } = await count(db, event.id);
     if (counts.booked > DOOR_LIST_LIMIT || entries > DOOR_LIST_ROOM) {
       return {
         event,
