@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isApiError } from '../../api/apiError';
 import type { Door } from '../../door/Door';
@@ -23,9 +23,12 @@ export function useCheckIn(door: Door): CheckIn {
     outcome,
     isChecking,
     async check(presented) {
-      // The last person's green must not stand for this one.
-      setOutcome(undefined);
-      setChecking(true);
+      // The last person's green must not stand for this one. As a transition,
+      // it is never drawn when the verdict is there at once.
+      startTransition(() => {
+        setOutcome(undefined);
+        setChecking(true);
+      });
       try {
         setOutcome(await door.scan(presented));
       } catch (error) {

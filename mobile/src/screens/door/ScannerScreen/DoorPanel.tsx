@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,7 +41,7 @@ function Shortcut({
   );
 }
 
-export function DoorPanel({
+export const DoorPanel = memo(function DoorPanel({
   id,
   state,
 }: {
@@ -121,4 +121,4 @@ export function DoorPanel({
       </View>
     </ScrollView>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDoor } from '../../../hooks/useDoor';
 import { useFormat } from '../../../hooks/useFormat';
@@ -16,6 +16,8 @@ export function ScannerScreen({ route }: ScreenProps<'Scanner'>): ReactElement {
   const format = useFormat();
   const [state, door] = useDoor(id);
   const { outcome, isChecking, check, dismiss, undo } = useCheckIn(door);
+  // The verdict is drawn first, and the counts that it covers afterwards.
+  const panelState = useDeferredValue(state);
   useFreshList(id, door);
 
   return (
@@ -42,7 +44,7 @@ export function ScannerScreen({ route }: ScreenProps<'Scanner'>): ReactElement {
         result={outcome && (outcome.result === 'admitted' ? 'passing' : 'held')}
         onCode={(qr_token) => check({ qr_token })}
       >
-        <DoorPanel id={id} state={state} />
+        <DoorPanel id={id} state={panelState} />
       </CameraScreen>
     </UnderVerdict>
   );
