@@ -15,6 +15,7 @@ import { useIdInAddress } from '../area';
 import { MembershipPanel } from '../memberships/MembershipPanel';
 import { PaymentList } from '../payments/PaymentList';
 import { paymentTexts } from '../payments/texts';
+import { DataRightsPanel } from './DataRightsPanel';
 import { DetailsPanel } from './DetailsPanel';
 import { RoleBadges, RolesPanel } from './RolesPanel';
 import { peopleTexts } from './texts';
@@ -55,6 +56,7 @@ function PersonRecord({ person }: { person: Person }): ReactElement {
         {payments.area}
       </Typography>
       <PaymentList user_id={person.id} />
+      <DataRightsPanel person={person} />
     </Page>
   );
 }

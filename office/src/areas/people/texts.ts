@@ -55,6 +55,17 @@ export const peopleTexts = defineTexts({
     },
     changeRoles: 'Change roles',
     rolesOf: (name: string) => `Roles of ${name}`,
+    rights: {
+      title: 'Data rights',
+      hint: 'Only on the person’s written request. The audit log records it.',
+      export: 'Export their data',
+      delete: 'Delete the account',
+      question: (name: string) => `Delete the account of ${name}?`,
+      consequences:
+        'Their profile, card, tickets, candidacies, files and messages to Support go at once. Unused tickets for coming events are refunded. Posts stay as “Deleted user”, and payments stay with the name and tax code. This can’t be undone.',
+      confirm: 'Delete for good',
+      deleted: 'Account deleted',
+    },
   },
   it: {
     area: 'Persone',
@@ -110,5 +121,16 @@ export const peopleTexts = defineTexts({
     },
     changeRoles: 'Cambia i ruoli',
     rolesOf: (name) => `Ruoli di ${name}`,
+    rights: {
+      title: 'Diritti sui dati',
+      hint: 'Solo su richiesta scritta della persona. Resta nel registro delle attività.',
+      export: 'Esporta i suoi dati',
+      delete: 'Elimina l’account',
+      question: (name) => `Eliminare l’account di ${name}?`,
+      consequences:
+        'Profilo, tessera, biglietti, candidature, file e messaggi all’assistenza vengono eliminati subito. I biglietti non usati per eventi in arrivo sono rimborsati. I post restano come “Utente eliminato”, i pagamenti con nome e codice fiscale. Non si può annullare.',
+      confirm: 'Elimina per sempre',
+      deleted: 'Account eliminato',
+    },
   },
 });

@@ -51,6 +51,17 @@ export function SettingsScreen({
           title={t('settings.notice.title')}
           onPress={() => navigation.navigate('PrivacyNotice')}
         />
+        <ListRow
+          icon="download-outline"
+          title={t('privacy.export.title')}
+          onPress={() => navigation.navigate('ExportData')}
+        />
+        <ListRow
+          danger
+          icon="trash-outline"
+          title={t('privacy.delete.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </ListGroup>
 
       {movement && <MovementContacts movement={movement} />}
