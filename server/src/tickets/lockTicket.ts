@@ -2,6 +2,7 @@ import { bookingObstacle } from '@arengo/contract/events';
 import { paymentProblems } from '@arengo/contract/payments';
 import { ticketProblems } from '@arengo/contract/tickets';
 import { eq, ne } from 'drizzle-orm';
+import { users } from '../accounts/tables';
 import { notifyAboutTickets } from '../eventNotices/holderNotice';
 import { ticketBooked } from '../eventNotices/kinds/ticketBooked';
 import { tellOfRelease } from '../eventNotices/kinds/ticketReleased';
@@ -86,6 +87,12 @@ export async function lockTicket(
   const itself = eq(tickets.id, ticketId);
   const [seen] = await db.select().from(tickets).where(itself);
   if (!seen) return undefined;
+  // A revocation under way would miss a lapsed hold that this payment brings back.
+  await db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, seen.user_id))
+    .for('share');
   // Its own hold is spared, or the payer would hear "released" just before "booked".
   const event = await lockAndExpireHolds(
     context,

@@ -1,3 +1,4 @@
+import { lockHolder } from '@arengo/server/membership/lockHolder';
 import { attemptBooking } from '@arengo/server/tickets/bookingLine';
 import { releaseComingTickets } from '@arengo/server/tickets/releaseComingTickets';
 import { book, callOff, holderOf, publishEvent } from '@arengo/test/events';
@@ -231,23 +232,44 @@ describe.runIf(onPostgres)('on two servers', () => {
     expect(await seatsOf(event)).toEqual({ counted: 0, live: 0 });
   });
 
+  const revocationOf =
+    ({ user }) =>
+    async (db) => {
+      const context = { ...stack.context, db };
+      await lockHolder(context, user.id);
+      await db.execute(
+        sql`update memberships set status = 'revoked' where user_id = ${user.id}`,
+      );
+      await releaseComingTickets(context, user.id, 'membership_revoked');
+    };
+
+  test('a late payment can’t bring a hold back past a revocation that is under way', async () => {
+    const event = await publishEvent(stack, {
+      members_only: true,
+      price_cents: 500,
+    });
+    const member = await stack.person();
+    await join(stack, member);
+    const ticket = await book(member, event);
+    const payment = await openCheckout(member, 'ticket', ticket.id);
+    await settle(stack, payment, 'pending');
+    await stack.query`update tickets set hold_expires_at = ${stack.fromNow(0)} where id = ${ticket.id}`;
+    await stack.catchUp();
+
+    await behind(revocationOf(member), [() => settle(stack, payment)]);
+    expect(await seatsOf(event)).toEqual({ counted: 0, live: 0 });
+    expect(
+      (await member.get(`/payments/${payment.id}`)).body.refund_reason,
+    ).toBe('not_needed');
+  });
+
   test('a member can’t slip a booking past a revocation that is under way', async () => {
     const event = await publishEvent(stack, { members_only: true });
     const member = await stack.person();
     await join(stack, member);
-    const [{ body }] = await behind(
-      async (db) => {
-        await db.execute(
-          sql`update memberships set status = 'revoked' where user_id = ${member.user.id}`,
-        );
-        await releaseComingTickets(
-          { ...stack.context, db },
-          member.user.id,
-          'membership_revoked',
-        );
-      },
-      [() => member.post(`/events/${event.id}/tickets`)],
-    );
+    const [{ body }] = await behind(revocationOf(member), [
+      () => member.post(`/events/${event.id}/tickets`),
+    ]);
     expect(body.code).toBe('members_only');
   });
 
