@@ -86,6 +86,17 @@ test.each([undefined, 'not-the-password'])(
   },
 );
 
+test('whoever holds an unlocked phone gets ten guesses at the current password', async () => {
+  const person = await registered(stack);
+  const change = (current_password) =>
+    person.post('/me/password', {
+      current_password,
+      new_password: NEW_PASSWORD,
+    });
+  await inTurn(10, () => change('not-the-password'));
+  expect(await verdict(change(person.password))).toBe('429 locked_out');
+});
+
 test('someone with no password sets one without giving any', async () => {
   const person = await stack.person();
   const user = await ok(

@@ -1,3 +1,4 @@
+import { regionSchema } from '@arengo/contract/core';
 import { DAY, HOUR } from '@arengo/contract/time';
 import {
   callOff,
@@ -86,6 +87,15 @@ test('an event must end after it starts, and can’t be moved into the past', as
   expect(await refusalOf(event, twoHoursFrom(stack.fromNow(-DAY)))).toEqual([
     400,
     'starts_at',
+  ]);
+});
+
+test('an event is in one of Italy’s twenty regions, by its Italian name, or abroad', async () => {
+  const event = await publishEvent(stack, { region: 'Estero' });
+  expect(new Set(regionSchema.options).size).toBe(21);
+  expect(await refusalOf(event, { region: 'Piedmont' })).toEqual([
+    400,
+    'region',
   ]);
 });
 

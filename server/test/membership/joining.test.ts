@@ -109,6 +109,34 @@ describe('joining', () => {
   });
 });
 
+describe('a movement in another time zone', () => {
+  // 1 November has begun in Rome and in UTC, but not in Buenos Aires.
+  const TIME_ZONE = 'America/Argentina/Buenos_Aires';
+  const stack = stackForSuite({
+    now: '2027-11-01T02:00:00Z',
+    settings: { TIME_ZONE },
+  });
+
+  test('opens renewal, and lets a birthday come, at its own midnight', async () => {
+    const person = await stack.person();
+    const birth_date = '2011-11-01';
+    const details = {
+      ...MEMBER_DETAILS,
+      birth_date,
+      tax_code: inventTaxCode(birth_date),
+    };
+    const state = async () => [
+      (await ok(person.get('/membership/offers'))).items.length,
+      (await person.post('/me/memberships', details)).status,
+    ];
+
+    expect((await ok(person.get('/movement'))).time_zone).toBe(TIME_ZONE);
+    expect(await state()).toEqual([1, 400]);
+    await stack.moveClock('2027-11-01T03:00:00Z');
+    expect(await state()).toEqual([2, 200]);
+  });
+});
+
 describe('the demo content', () => {
   const stack = stackForSuite({ demoContent: true });
 

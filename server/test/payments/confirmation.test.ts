@@ -134,12 +134,13 @@ test.each([{ amount_cents: 200 }, { currency: 'USD' }])(
   },
 );
 
-test('the receipt is in the person’s language, and names them, the sum and the movement', async () => {
+test('the receipt comes whatever the preferences, in the person’s language, and names them, the sum and the movement', async () => {
   const payer = await payerOn(stack, {
     language: 'it',
     first_name: '<b>Niccolò',
     last_name: 'D’Alò',
   });
+  await ok(payer.patch('/me', { notif_prefs: { events: false, news: false } }));
   const payment = await ok(payer.start());
   await settle(stack, payment);
   const [{ subject, text, html }] = await payer.mail();

@@ -70,6 +70,7 @@ test.each([
   ['unpaid', 'pending_payment', 2031],
   ['revoked', 'revoked', 2031],
   ['last year’s', 'active', 2030],
+  ['next year’s', 'active', 2032],
 ])('a membership that is %s does not count', async (_case, status, year) => {
   const event = await publishEvent(stack, { members_only: true });
   const person = await stack.person();
@@ -107,10 +108,13 @@ test('after the start nobody books or cancels', async () => {
   expect(await seatsLeft(event)).toBe(4);
 });
 
-test('a ticket checked in before the start can’t be cancelled', async () => {
-  const holder = await holderOf(stack, await publishEvent(stack));
+test('a ticket checked in before the start can’t be cancelled, and keeps its seat', async () => {
+  const event = await publishEvent(stack, { capacity: 1 });
+  const holder = await holderOf(stack, event);
   await stack.query`update tickets set status = 'checked_in' where id = ${holder.ticket.id}`;
   expect(await refusal(cancel(holder))).toEqual([409, 'ticket_used']);
+  expect((await book(holder, event)).id).toBe(holder.ticket.id);
+  expect(await refusal(bookAsNewcomer(event))).toEqual([409, 'event_full']);
 });
 
 test('someone else’s ticket answers 404 and stays as it is', async () => {
