@@ -14,6 +14,10 @@ test('the profile, the consent and the language are changed from Settings, and w
   await expect(page.getByText('segreteria@arengo.test')).toBeVisible();
   await expectAccessible(page);
 
+  await page.getByRole('button', { name: 'Privacy notice' }).click();
+  await expect(page.getByText(/reveal your political opinions/)).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
   const regainSignal = await loseSignal(page);
   await expect(consent).toBeDisabled();
   await page.getByRole('button', { name: /Edit profile/ }).click();

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { aUser, refusal, renderApp, settle } from '../support/renderApp';
+import {
+  aMovement,
+  aUser,
+  refusal,
+  renderApp,
+  settle,
+} from '../support/renderApp';
 import { bodiesSent, fill, press, refusedAs } from './steps';
 
 const MARKETING = /Campaigns and fundraising/;
@@ -31,6 +37,29 @@ test('the notice and the contacts open with no connection', async () => {
   await press('Privacy notice');
   expect(await screen.findByText('How we use your data.')).toBeOnTheScreen();
   expect(screen.getByText('info@example.org')).toBeOnTheScreen();
+});
+
+test('a notice that fails to load can be retried', async () => {
+  const app = await renderApp({
+    path: 'privacy',
+    replies: { 'GET /movement': refusal(500) },
+  });
+  await screen.findByText('This didn’t load');
+  app.server.replies['GET /movement'] = aMovement();
+  await press('Retry');
+  expect(await screen.findByText('How we use your data.')).toBeOnTheScreen();
+});
+
+test('a new password waits for a connection, and is kept meanwhile', async () => {
+  const app = await renderApp({ user: aUser(), path: 'settings/password' });
+  await fill({ 'New password': 'ten or more' });
+  await app.goOffline();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await app.goOnline();
+  await screen.findByRole('button', { name: 'Save', disabled: false });
+  expect(screen.getByLabelText('New password')).toHaveDisplayValue(
+    'ten or more',
+  );
 });
 
 test('the profile shows the birth date as that day in any zone, and a taken username under its field', async () => {

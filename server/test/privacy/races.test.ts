@@ -1,3 +1,7 @@
+import { readdir } from 'node:fs/promises';
+import { HOUR } from '@arengo/contract/time';
+import { attach, draftWithDocuments } from '@arengo/test/candidacies';
+import { pictureForm, plainPicture, startThread } from '@arengo/test/community';
 import { book, holderOf, publishEvent, seatsLeft } from '@arengo/test/events';
 import { queueBehind } from '@arengo/test/locks';
 import { openCheckout, settle } from '@arengo/test/payments';
@@ -63,6 +67,24 @@ describe.runIf(onPostgres)('deleting an account', () => {
     ]);
     expect(statuses(replies)).toEqual([404, 404]);
     expect(await seatsLeft(event)).toBe(1);
+  });
+
+  test('refuses a post, a picture and an attachment that were just behind, and keeps no file', async () => {
+    const person = await stack.person();
+    const draft = await draftWithDocuments(person);
+    const thread = await startThread(await stack.person());
+    const picture = await plainPicture(40, 30).jpeg().toBuffer();
+    const replies = await atTheLastMoment(person, [
+      () => person.post(`/threads/${thread.id}/replies`, { body: 'Late' }),
+      () => person.post('/threads/with-picture', pictureForm(picture)),
+      () => attach(person, draft, 'cv'),
+    ]);
+    for (const { status } of replies) expect(status).toBeOneOf([401, 404]);
+    await stack.advance(HOUR);
+    expect(await stack.query`select id from posts`).toEqual([
+      { id: thread.id },
+    ]);
+    expect(await readdir(stack.context.settings.FILES_DIR)).toEqual([]);
   });
 
   test('refunds a fee and a ticket whose money lands meanwhile', async () => {
