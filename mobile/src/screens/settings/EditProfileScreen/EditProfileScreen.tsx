@@ -1,6 +1,7 @@
 import { profileSchema } from '@arengo/contract/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useUpdateMeMutation } from '../../../api/profile.api';
 import { DiscardGuard, TextField } from '../../../components';
 import { showToast } from '../../../helpers/toast';
@@ -51,7 +52,7 @@ export function EditProfileScreen({
         label={t('settings.profile.city')}
         hint={t('settings.profile.optional')}
         autoCapitalize="words"
-        autoComplete="postal-address-locality"
+        autoComplete={Platform.select({ android: 'postal-address-locality' })}
         textContentType="addressCity"
         {...returnKeyMoves(() => form.setFocus('phone'))}
       />
