@@ -1,5 +1,6 @@
 import { json } from 'node:stream/consumers';
 import { loseSignal, openApp } from '@arengo/test/app';
+import { reply, startThread } from '@arengo/test/community';
 import { holderOf, publishEvent, seatsLeft } from '@arengo/test/events';
 import { DESK, openOfficeAs, rowWith } from '@arengo/test/office';
 import { join, pay } from '@arengo/test/payments';
@@ -47,6 +48,44 @@ test('a member exports their data, after a lost signal and a failure', async ({
     name: 'My-data-2027-06-10.json',
     content: { user: NICCOLO, memberships: [{ card_number }] },
   });
+});
+
+test('someone who owns posts deletes their account: they are signed out, and their posts show as “Deleted user”', async ({
+  page,
+  newPage,
+  stack,
+}) => {
+  const event = await publishEvent(stack, { price_cents: 1250 });
+  const author = await holderOf(stack, event, NICCOLO);
+  const payment = await pay(stack, author, 'ticket', author.ticket.id);
+  const thread = await startThread(author);
+  await reply(author, thread, 'Two seats left.');
+  const reader = await newPage();
+  await openApp(reader, {
+    token: (await stack.person()).token,
+    path: `threads/${thread.id}`,
+  });
+  await expect(shown(reader, /Niccolò D/)).toHaveCount(2);
+
+  await openApp(page, { token: author.token, path: 'more' });
+  await tap(page, 'Settings');
+  await tap(page, 'Delete my account');
+  await expect(shown(page, /We refund €12\.50/)).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, 'Delete my account');
+  await tap(page, 'Delete for good');
+  await expect(shown(page, 'Your account has been deleted')).toBeVisible();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  expect((await author.get('/me')).status).toBe(401);
+  await stack.catchUp();
+  expect(stack.standIns.payments.ledger.find(payment.id).status).toBe(
+    'refunded',
+  );
+
+  await reader.reload();
+  await expect(shown(reader, /Deleted user/)).toHaveCount(2);
+  await expect(shown(reader, 'Two seats left.')).toBeVisible();
+  await expect(shown(reader, /Niccolò/)).toHaveCount(0);
 });
 
 test('the only admin is told why they can’t go, and nobody can offline', async ({

@@ -144,11 +144,12 @@ describe('deletion', () => {
     ).toMatchObject([{ ...nobody, body: 'Reply by Quaglia' }]);
   });
 
-  test('takes nothing from anyone else but their block of the person', async () => {
+  test('takes nothing from anyone else but their block and their review of the person', async () => {
     expect(await exportOf(ugo)).toEqual({
       ...before.ugo,
       exported_at: expect.any(String),
       blocks: [],
+      reviews_made: [],
     });
   });
 

@@ -25,7 +25,7 @@ export const privacy = {
   delete: {
     title: 'Delete my account',
     heading: 'Before you go',
-    lead: 'Deleting takes effect at once, and can’t be undone.',
+    lead: 'Deleting is immediate, and can’t be undone.',
     exportFirst: 'Export my data first',
     question: 'Delete @{{username}}?',
     warning:

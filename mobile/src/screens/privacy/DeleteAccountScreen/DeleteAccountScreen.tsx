@@ -19,19 +19,7 @@ export function DeleteAccountScreen({
   const [isAsking, setAsking] = useState(false);
 
   return (
-    <Screen
-      title={t('privacy.delete.title')}
-      footer={
-        query.currentData && (
-          <Button
-            write
-            variant="dangerSoft"
-            label={t('privacy.delete.title')}
-            onPress={() => setAsking(true)}
-          />
-        )
-      }
-    >
+    <Screen title={t('privacy.delete.title')}>
       <QueryView query={query}>
         {(movement) => (
           <>
@@ -46,6 +34,14 @@ export function DeleteAccountScreen({
               icon="download-outline"
               label={t('privacy.delete.exportFirst')}
               onPress={() => navigation.navigate('ExportData')}
+            />
+            {/* Not in the footer, where a small phone would offer it before "What stays". */}
+            <Button
+              write
+              variant="dangerSoft"
+              icon="trash-outline"
+              label={t('privacy.delete.title')}
+              onPress={() => setAsking(true)}
             />
           </>
         )}
