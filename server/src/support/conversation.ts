@@ -14,7 +14,7 @@ export type NewMessage = Pick<SupportMessageRow, 'id' | 'author_role' | 'body'>;
 
 /** A column for a list of `supportTickets`. */
 export const excerpt = sql<string>`(
-  select left(body, 200) from ${supportMessages}
+  select regexp_replace(left(body, 200), '[[:space:]]+', ' ', 'g') from ${supportMessages}
   where ticket_id = ${supportTickets}.id order by seq desc limit 1)`;
 
 export function messagesOf(

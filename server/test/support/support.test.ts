@@ -36,7 +36,7 @@ test('a request passes between the person and the team until it is closed', asyn
 
   await ok(person.post(`${own}/messages`, { body: ' Found it.\r\nThanks ' }));
   expect((await ok(admin.get('/admin/support'))).items).toMatchObject([
-    { excerpt: 'Found it.\nThanks', person: { email: person.user.email } },
+    { excerpt: 'Found it. Thanks', person: { email: person.user.email } },
   ]);
 
   expect(await ok(person.post(`${own}/close`))).toMatchObject({

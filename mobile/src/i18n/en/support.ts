@@ -1,1 +1,34 @@
-export const support = {};
+export const support = {
+  title: 'Support',
+  write: 'Write to the team',
+  yourRequests: 'Your requests',
+  emptyTitle: 'How can we help?',
+  emptyMessage:
+    'Ask about your membership, an event or a problem with the app.',
+  signInFirst: 'Sign in to write to the team and follow your requests.',
+  topic: 'Topic',
+  topics: {
+    membership: 'Membership',
+    events: 'Events',
+    technical: 'Technical problem',
+    other: 'Something else',
+  },
+  statuses: {
+    open: 'Waiting for the team',
+    answered: 'Answered',
+    closed: 'Closed',
+  },
+  newRequest: 'New request',
+  message: 'Your message',
+  send: 'Send',
+  sent: 'Your request was sent',
+  answerHere: 'We will answer here.',
+  answerHereAndByMail: 'We will answer here, and send a copy to {{email}}.',
+  authors: { user: 'You', team: 'The team' },
+  close: 'Close the request',
+  closeTitle: 'Close this request?',
+  closeMessage: 'You can still read it, but nobody can add to it.',
+  keepOpen: 'Keep it open',
+  closed: 'This request is closed.',
+  opensAnother: 'This request is closed. Your message will open a new one.',
+};

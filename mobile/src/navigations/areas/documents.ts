@@ -1,7 +1,22 @@
+import { TransparencyScreen } from '../../screens/documents/TransparencyScreen/TransparencyScreen';
 import type { Area } from '../Area';
 
-export type DocumentsParams = Record<never, never>;
+export type DocumentsParams = { Transparency: undefined };
 
 export const documentsArea: Area<DocumentsParams> = {
-  screens: {},
+  screens: {
+    Transparency: {
+      component: TransparencyScreen,
+      path: 'transparency',
+      access: 'open',
+    },
+  },
+  more: [
+    {
+      group: 'movement',
+      icon: 'document-text-outline',
+      label: 'documents.title',
+      screen: 'Transparency',
+    },
+  ],
 };

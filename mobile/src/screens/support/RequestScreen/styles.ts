@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { colors, CONTROL_HEIGHT, radius, spacing } from '../../../constants';
+
+export const styles = StyleSheet.create({
+  messages: { gap: spacing.lg, padding: spacing.lg },
+  bubble: {
+    maxWidth: '88%',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.large,
+  },
+  user: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: spacing.xs,
+    backgroundColor: colors.primary,
+  },
+  team: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: spacing.xs,
+    backgroundColor: colors.infoTint,
+  },
+  close: { alignItems: 'center' },
+  input: { minHeight: CONTROL_HEIGHT, maxHeight: 120 },
+});
