@@ -10,6 +10,7 @@ import {
   exportedCsv,
   field,
   fillIn,
+  loseReplyTo,
   openOfficeAs,
   press,
   rowWith,
@@ -27,17 +28,6 @@ const preview = (page) =>
   page.getByRole('region', { name: 'Preview of the notice' });
 const countOf = (page, outcome) =>
   page.locator(`dt:text-is("${outcome}") + dd`);
-
-/** The server acts on the next such call, but its reply never arrives. */
-const loseReplyTo = (page, path) =>
-  page.route(
-    path,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
 
 test('an editor previews and publishes an event, once even when a reply is lost', async ({
   page,

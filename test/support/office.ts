@@ -54,3 +54,14 @@ export async function exportedCsv(page: Page) {
   await press(page, 'Export CSV');
   return text(await (await download).createReadStream());
 }
+
+/** The server acts on the next such call, but its reply never arrives. */
+export const loseReplyTo = (page: Page, path: string) =>
+  page.route(
+    path,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );

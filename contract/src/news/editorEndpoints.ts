@@ -21,7 +21,7 @@ export const postFieldsSchema = z.object({
   /** Once true it stays so: its notification can't be called back or sent again. */
   important: z.boolean(),
 });
-export type PostFields = z.infer<typeof postFieldsSchema>;
+export type PostValues = z.infer<typeof postFieldsSchema>;
 
 export const editedPostSchema = newsPostSchema.extend({
   ...postFieldsSchema.pick({ picture_id: true, important: true }).shape,

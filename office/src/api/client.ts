@@ -4,13 +4,14 @@ import {
   type InputOf,
   type ReplyOf,
 } from '@arengo/contract/core';
-import { SECOND } from '@arengo/contract/time';
+import { MINUTE, SECOND } from '@arengo/contract/time';
 import { currentLanguage } from '../i18n/language';
 import { storedValue } from '../storedValue';
 import { ApiError, errorOf } from './ApiError';
 import { noteServerTime } from './serverClock';
 
 const TIMEOUT_MS = 30 * SECOND;
+const UPLOAD_TIMEOUT_MS = 5 * MINUTE;
 
 export const sessionToken = storedValue('token');
 
@@ -18,6 +19,8 @@ interface RequestParts {
   params?: unknown;
   query?: unknown;
   body?: unknown;
+  /** Makes the request an upload, with `body` as its text fields. */
+  file?: File;
 }
 
 interface RequestOptions {
@@ -40,6 +43,15 @@ function addressOf(path: string, { params, query }: RequestParts): URL {
   return address;
 }
 
+function bodyOf({ body, file }: RequestParts): BodyInit {
+  if (!file) return JSON.stringify(body);
+  const form = new FormData();
+  for (const [name, value] of Object.entries(body ?? {}))
+    form.append(name, String(value));
+  form.append('file', file);
+  return form;
+}
+
 async function request(
   { method, path }: Pick<Endpoint, 'method' | 'path'>,
   parts: RequestParts,
@@ -48,11 +60,12 @@ async function request(
   const response = await fetch(addressOf(path, parts), {
     method,
     signal,
-    body: JSON.stringify(parts.body),
+    body: bodyOf(parts),
     headers: {
       'accept-language': currentLanguage(),
       ...(token && { authorization: `Bearer ${token}` }),
-      ...(parts.body !== undefined && { 'content-type': 'application/json' }),
+      ...(parts.body !== undefined &&
+        !parts.file && { 'content-type': 'application/json' }),
       ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
     },
   }).catch(lostCall);
@@ -69,7 +82,9 @@ export async function requestJson<Reply>(
   parts: RequestParts,
   options?: RequestOptions,
 ): Promise<Reply> {
-  const signal = AbortSignal.timeout(TIMEOUT_MS);
+  const signal = AbortSignal.timeout(
+    parts.file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+  );
   const response = await request(route, parts, { ...options, signal });
   return response.json().catch(lostCall);
 }

@@ -68,10 +68,17 @@ export function usePagedList<E extends Endpoint>(
   };
 }
 
+type UploadOf<E> = E extends { upload: unknown }
+  ? { file: File; body?: object }
+  : unknown;
+
 type Write = <E extends Endpoint>(
   endpoint: E,
-  input: InputOf<E>,
+  input: InputOf<E> & UploadOf<E>,
 ) => Promise<ReplyOf<E>>;
+
+const namingFiles = (_key: string, value: unknown): unknown =>
+  value instanceof File ? [value.name, value.size, value.lastModified] : value;
 
 /**
  * Writes, then refreshes whatever is on show. Trying the same input again keeps
@@ -81,7 +88,7 @@ type Write = <E extends Endpoint>(
 export function useWrite({ oneRecord = false } = {}): Write {
   const lastTry = useRef<{ content: string; key: string }>(undefined);
   return async (endpoint, input) => {
-    const content = oneRecord ? '' : JSON.stringify(input);
+    const content = oneRecord ? '' : JSON.stringify(input, namingFiles);
     if (lastTry.current?.content !== content) {
       lastTry.current = {
         content,
