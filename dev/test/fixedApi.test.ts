@@ -1,4 +1,5 @@
 import { getMe, signInWithPassword } from '@arengo/contract/accounts';
+import * as candidacies from '@arengo/contract/candidacies';
 import {
   listThreads,
   postReply,
@@ -6,10 +7,12 @@ import {
   threadSocket,
 } from '@arengo/contract/community';
 import { errorSchema, fillPath, qrKindOf } from '@arengo/contract/core';
+import { listDocuments } from '@arengo/contract/documents';
 import { getEvent, listEvents } from '@arengo/contract/events';
 import { getCard, listOffers } from '@arengo/contract/membership';
 import { getMovement } from '@arengo/contract/movement';
 import { listNews } from '@arengo/contract/news';
+import { deleteMyAccount, exportMyData } from '@arengo/contract/privacy';
 import {
   bookTicket,
   cancelTicket,
@@ -64,6 +67,29 @@ test('books, pays and cancels', async () => {
   await payments.status((await payments.start('ticket', held.id)).paymentId);
   expect((await call(getTicket, { params: held })).status).toBe('valid');
   expect((await call(listMyTickets)).items).toHaveLength(2);
+});
+
+test('drafts a candidacy, attaches a file and submits', async () => {
+  const { call } = connect();
+  const params = await call(candidacies.createCandidacy, {
+    body: { constituency: 'Torino' },
+  });
+  await call(candidacies.addAttachment, { params, form: { kind: 'cv' } });
+  expect(await call(candidacies.submitCandidacy, { params })).toMatchObject({
+    constituency: 'Torino',
+    status: 'submitted',
+    attachments: [{ kind: 'cv' }],
+  });
+  expect((await call(candidacies.listMyCandidacies)).items).toHaveLength(1);
+});
+
+test('lists documents, exports and deletes', async () => {
+  const { call, send } = connect();
+  expect((await call(listDocuments)).items).toHaveLength(1);
+  expect(JSON.parse((await send(exportMyData)).body).profile).toEqual(
+    await call(getMe),
+  );
+  expect((await send(deleteMyAccount)).status).toBe(200);
 });
 
 const unknown = { params: { id: crypto.randomUUID() } };

@@ -2,6 +2,7 @@ import * as accounts from '@arengo/contract/accounts';
 import { getCard, listOffers } from '@arengo/contract/membership';
 import * as notifications from '@arengo/contract/notifications';
 import { listOpenPayments } from '@arengo/contract/payments';
+import { deleteMyAccount, exportMyData } from '@arengo/contract/privacy';
 import { answer, onePage, type Answer } from './answer';
 import { card, fixedId, member } from './content';
 
@@ -24,6 +25,7 @@ export function accountAnswers(): Answer[] {
       accounts.resendVerification,
       accounts.recoverUsername,
       accounts.signOut,
+      deleteMyAccount,
     ].map((endpoint) => answer(endpoint, () => {})),
     answer(accounts.register, () => ({ registration_id: fixedId(3) })),
     answer(accounts.getSignInMethods, () => ({ apple: true })),
@@ -37,6 +39,9 @@ export function accountAnswers(): Answer[] {
       };
       return user;
     }),
+    answer(exportMyData, () =>
+      JSON.stringify({ profile: user, memberships: [card] }, null, 2),
+    ),
     answer(getCard, () => ({ card })),
     answer(listOffers, () => onePage([card])),
     answer(listOpenPayments, () => onePage([])),

@@ -1,5 +1,6 @@
 import type { User } from '@arengo/contract/accounts';
 import { QR_PREFIXES } from '@arengo/contract/core';
+import type { PublishedDocument } from '@arengo/contract/documents';
 import type { MovementEvent } from '@arengo/contract/events';
 import type { Membership } from '@arengo/contract/membership';
 import { DEFAULT_TIME_ZONE, type Movement } from '@arengo/contract/movement';
@@ -126,3 +127,14 @@ export const events: MovementEvent[] = [
     members_only: true,
   },
 ];
+
+export const statute: PublishedDocument = {
+  id: fixedId(30),
+  type: 'statute',
+  title: 'Statute of the movement',
+  year: today.year() - 1,
+  file_path: `/documents/${fixedId(30)}/file`,
+  size_bytes: 348_000,
+  published_at: at(-200, 9),
+  version: 1,
+};

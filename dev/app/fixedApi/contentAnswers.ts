@@ -1,8 +1,10 @@
+import { listDocuments } from '@arengo/contract/documents';
 import { getEvent, listEvents } from '@arengo/contract/events';
 import { getMovement } from '@arengo/contract/movement';
 import { getNewsPost, listNews } from '@arengo/contract/news';
+import { listSupportTickets } from '@arengo/contract/support';
 import { answer, byId, onePage, type Answer } from './answer';
-import { events, movement, posts } from './content';
+import { events, movement, posts, statute } from './content';
 
 const passes = (value: string, filter: string | undefined): boolean =>
   !filter || value === filter;
@@ -22,4 +24,6 @@ export const contentAnswers: Answer[] = [
     ),
   ),
   answer(getEvent, ({ params }) => byId(events, params.id)),
+  answer(listDocuments, () => onePage([statute])),
+  answer(listSupportTickets, () => onePage([])),
 ];

@@ -1,6 +1,7 @@
 import type { Services } from '../../../mobile/src/services/Services';
 import { localRealtime } from '../localRealtime';
 import { accountAnswers } from './accountAnswers';
+import { candidacyAnswers } from './candidacyAnswers';
 import { communityAnswers } from './communityAnswers';
 import { contentAnswers } from './contentAnswers';
 import { fixedTransport, type Fault } from './fixedTransport';
@@ -16,6 +17,7 @@ export function fixedApi(
     http: fixedTransport(
       [
         ...accountAnswers(),
+        ...candidacyAnswers(),
         ...contentAnswers,
         ...tickets.answers,
         ...communityAnswers(realtime),
