@@ -1,9 +1,17 @@
-import { publishDocument } from '@arengo/contract/documents';
+import { documentProblems, publishDocument } from '@arengo/contract/documents';
+import { readFile } from 'node:fs/promises';
 import { receiveUpload } from '../platform/files/receiveUpload';
-import { discardFiles } from '../platform/files/storage';
+import { discardFiles, pathOf } from '../platform/files/storage';
 import { route } from '../platform/http/route';
+import { Refusal } from '../platform/refusal';
 import { findDocument } from './readDocuments';
 import { documents } from './tables';
+
+/** A download that broke off starts like any PDF, but has no end mark after its last object. */
+function checkWhole(pdf: Buffer): void {
+  if (pdf.lastIndexOf('%%EOF') <= pdf.lastIndexOf('endobj'))
+    throw new Refusal(documentProblems.pdf_cut_short);
+}
 
 export const publishDocumentRoute = route(
   publishDocument,
@@ -13,6 +21,7 @@ export const publishDocumentRoute = route(
       request,
       publishDocument.upload,
       async (db, { name, sizeBytes, fields }) => {
+        checkWhole(await readFile(pathOf(context, name)));
         const id = newId();
         const [created] = await db
           .insert(documents)

@@ -70,6 +70,7 @@ test.each([
 test.each([
   ['a web page', () => send('<html>Sign in</html>'), 'file_type_refused'],
   ['an empty file', () => send(''), 'file_empty'],
+  ['half a PDF', () => send(pdf.subarray(0, 900)), 'pdf_cut_short'],
   ['a byte too many', () => send(padded(30 * MEGABYTE + 1)), 'file_too_large'],
   ['a short year', () => send(pdf, { year: '26' }), 'invalid_input'],
   ['two years', () => send(pdf, { year: '2025/26' }), 'invalid_input'],

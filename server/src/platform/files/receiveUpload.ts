@@ -27,7 +27,7 @@ import { pathOf } from './storage';
 export interface Upload<Rules extends UploadRules> {
   /** The stored file's name, to keep in the record. */
   name: string;
-  mime: FileType;
+  mime: Rules['types'][number];
   sizeBytes: number;
   fields: z.output<Rules['fields']>;
 }
