@@ -113,7 +113,7 @@ export async function seedDocuments(context: Context): Promise<void> {
     const [yearsAgo, type, title, sections] = entry;
     const year = currentYear(context) - yearsAgo;
     const pdf = await drawPdf(`Arengo · ${year}`, title, sections);
-    const daysAgo = yearsAgo && (yearsAgo - 1) * 365 + 9 + index;
+    const daysAgo = yearsAgo && (yearsAgo - 1) * 365 + 1 + index;
     await context.db.insert(documents).values({
       type,
       title,

@@ -1,4 +1,5 @@
 import { loseSignal, openApp, openTab } from '../support/app';
+import { publishPost } from '../support/content';
 import { expect, expectAccessible, ok, test } from '../support/playwright';
 
 const newsOf = async (stack, query = '') =>
@@ -37,6 +38,41 @@ test('a visitor filters the news, reads a post and shares it with someone new', 
   ).toBeVisible();
   await friend.getByRole('button', { name: 'Back' }).click();
   await expect(cardOf(friend, statement)).toBeVisible();
+});
+
+test('an important post arrives while Home is open, joins the feed, and opens from its toast', async ({
+  stack,
+  page,
+}) => {
+  const editor = await stack.person({ roles: ['editor'] });
+  const listening = page
+    .waitForEvent('websocket')
+    .then((socket) => socket.waitForEvent('framereceived'));
+  await openApp(page, await stack.person());
+  await listening;
+
+  const post = await publishPost(editor, { important: true });
+  await expect(
+    cardOf(page, post).filter({ hasText: 'Statement' }),
+  ).toBeVisible();
+  await page.getByRole('alert').getByText(post.title).click();
+  await expect(page.getByText('The gallery is open to all.')).toBeVisible();
+});
+
+test('a shared event opens for someone new', async ({ stack, newPage }) => {
+  const [event] = (await ok(stack.visitor.get('/events'))).items;
+  const page = await newPage({
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await openApp(page, { path: `events/${event.id}` });
+  await page.getByRole('button', { name: 'Share' }).click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+
+  const friend = await newPage();
+  await friend.goto(await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(
+    friend.getByRole('heading', { name: event.title }),
+  ).toBeVisible();
 });
 
 test('a long feed pages as it scrolls, keeps few cards drawn, and shows markup as text', async ({

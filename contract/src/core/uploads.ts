@@ -7,6 +7,7 @@ export const FILE_TYPES = {
   'application/pdf': 'PDF',
   'image/jpeg': 'JPEG',
   'image/png': 'PNG',
+  'image/webp': 'WebP',
 } as const;
 export type FileType = keyof typeof FILE_TYPES;
 

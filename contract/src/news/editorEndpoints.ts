@@ -53,7 +53,10 @@ export const uploadNewsPicture = defineEndpoint({
   path: '/admin/news/pictures',
   summary: 'Store a picture for a post, scaled down and with no location data',
   access: EDITORS,
-  upload: { maxBytes: 20 * MEGABYTE, types: ['image/jpeg', 'image/png'] },
+  upload: {
+    maxBytes: 20 * MEGABYTE,
+    types: ['image/jpeg', 'image/png', 'image/webp'],
+  },
   reply: z.object({ id: idSchema }),
 });
 

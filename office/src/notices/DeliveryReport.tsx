@@ -31,7 +31,7 @@ function Outcomes({ counts }: { counts: DeliveryCounts }): ReactElement {
       component="dl"
       sx={{
         display: 'grid',
-        gridTemplateColumns: 'repeat(auto-fit, minmax(112px, 1fr))',
+        gridTemplateColumns: 'repeat(auto-fit, minmax(100px, 1fr))',
         gap: 1,
         m: 0,
       }}

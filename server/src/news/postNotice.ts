@@ -1,15 +1,18 @@
 import { getPostSending, previewPostNotice } from '@arengo/contract/news';
 import { countAudience, countDeliveries } from '../notifications/deliveries';
 import { broadcasts } from '../notifications/tables';
+import { census } from '../people/census';
 import { route } from '../platform/http/route';
 import { announces, importantNews, wordPost } from './importantNews';
 
+const countReaders = census(({ db }) => countAudience(db, importantNews.topic));
+
 export const previewPostNoticeRoute = route(
   previewPostNotice,
-  async ({ db }, { body }) => ({
+  async (context, { body }) => ({
     notice: {
       ...wordPost(body),
-      people: await countAudience(db, importantNews.topic),
+      people: await countReaders(context),
     },
   }),
 );

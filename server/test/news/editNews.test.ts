@@ -94,6 +94,20 @@ describe('pictures', () => {
     expect(headers.get('cache-control')).toContain('immutable');
   });
 
+  test.each(['png', 'webp'])(
+    'a see-through %s becomes a JPEG on white',
+    async (format) => {
+      const background = { r: 0, g: 0, b: 0, alpha: 0 };
+      const logo = sharp({
+        create: { width: 40, height: 30, channels: 4, background },
+      });
+      const { id } = await ok(send(await logo.toFormat(format).toBuffer()));
+      const served = sharp(await ok(stack.visitor.get(`/news/pictures/${id}`)));
+      expect((await served.metadata()).format).toBe('jpeg');
+      expect((await served.raw().toBuffer())[0]).toBe(255);
+    },
+  );
+
   test('what only calls itself a picture is refused, and leaves no file', async () => {
     const before = await storedFiles(stack);
     const codeOf = async (bytes) => (await send(bytes)).body.code;

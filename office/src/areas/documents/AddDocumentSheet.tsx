@@ -10,7 +10,6 @@ import { FileBox } from '../../forms/FileBox';
 import { FormSheet } from '../../forms/FormSheet';
 import { useSchemaForm } from '../../forms/useSchemaForm';
 import { useTexts } from '../../i18n/language';
-import { useFormat, useThisYear } from '../../layout/OfficeContext';
 import { DocumentFields } from './DocumentFields';
 import { documentTexts } from './texts';
 
@@ -34,11 +33,10 @@ export function AddDocumentSheet({
   onClose(): void;
 }): ReactElement {
   const t = useTexts(documentTexts);
-  const format = useFormat();
   const write = useWrite();
   const form = useSchemaForm(newDocumentForm, {
     title: '',
-    year: String(useThisYear()),
+    year: '',
   });
 
   function choose(file: File): void {
@@ -67,7 +65,7 @@ export function AddDocumentSheet({
             rules={RULES}
             chosen={
               file && {
-                name: `${file.name} · ${format.fileSize(file.size)}`,
+                name: file.name,
                 icon: (
                   <Disc>
                     <IoDocumentTextOutline />

@@ -1,8 +1,8 @@
+import { paragraphsOf } from '@arengo/contract/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components';
-import { paragraphsOf } from '../../../utils/paragraphs';
 import { styles } from './styles';
 
 export function EventDescription({

@@ -1,3 +1,4 @@
+import { excerptOf } from '@arengo/contract/core';
 import type { NewsPost } from '@arengo/contract/news';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { Image, View } from 'react-native';
 import { Card, Eyebrow, Text } from '../../../components';
 import { serverUrl } from '../../../helpers/links';
 import { useFormat } from '../../../hooks/useFormat';
-import { excerptOf } from '../../../utils/paragraphs';
 import { NewsPicture } from '../NewsPicture';
 import { styles } from './styles';
 import { useOpenPost } from './useOpenPost';

@@ -1,3 +1,4 @@
+import { paragraphsOf } from '@arengo/contract/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,6 @@ import {
 import { shareLink } from '../../../helpers/shareLink';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigations/params';
-import { paragraphsOf } from '../../../utils/paragraphs';
 import { NewsPicture } from '../NewsPicture';
 import { styles } from './styles';
 

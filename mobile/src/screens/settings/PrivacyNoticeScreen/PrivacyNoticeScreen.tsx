@@ -1,3 +1,4 @@
+import { paragraphsOf } from '@arengo/contract/core';
 import type { Movement } from '@arengo/contract/movement';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import {
   Screen,
   Text,
 } from '../../../components';
-import { paragraphsOf } from '../../../utils/paragraphs';
 import { MovementContacts } from '../MovementContacts';
 
 function Notice({ movement }: { movement: Movement }): ReactElement {
