@@ -54,9 +54,9 @@ export function lineSchema(min: number, max: number): z.ZodString {
   return text(min, max, (typed) => typed.replace(/\s+/g, ' '));
 }
 
-/** Text that keeps its line breaks. */
+/** Text that keeps its line breaks, also those pasted from a word processor or a PDF. */
 export function proseSchema(min: number, max: number): z.ZodString {
-  return text(min, max, (typed) => typed.replace(/\r\n?/g, '\n'));
+  return text(min, max, (typed) => typed.replace(/\r\n?|[\v\f]/g, '\n'));
 }
 
 export const emailSchema = z

@@ -47,6 +47,11 @@ test('a post is published tidied, changed and deleted', async () => {
   expect((await edit(post, { title: 'Too late' })).status).toBe(404);
 });
 
+test('the line and page breaks of pasted text become line breaks', async () => {
+  const { body } = await publishPost(editor, { body: 'One\vtwo\fthree' });
+  expect(body).toBe('One\ntwo\nthree');
+});
+
 test('each faulty field is named', async () => {
   const { body } = await editor.post('/admin/news', {
     category: 'gossip',

@@ -13,6 +13,7 @@ import {
   IconButton,
   TextField,
 } from '../../../components';
+import { growsWithText } from '../../../helpers/growsWithText';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useIsOnline } from '../../../hooks/useConnection';
 import { useOpenRequest } from '../useOpenRequest';
@@ -62,7 +63,7 @@ export function MessageBox({
         label={t('support.message')}
         hint={isOnline ? hint : t('common.offline.needsConnection')}
         readOnly={form.isBusy}
-        style={styles.input}
+        style={[styles.input, growsWithText]}
         accessory={
           <IconButton
             icon="send"

@@ -1,1 +1,0 @@
-export { excerptOf, paragraphsOf } from '@arengo/contract/core';
