@@ -180,3 +180,20 @@ test('a long thread follows its end, shows the wait after ten posts, and pages b
   await composer(page).fill('One more');
   await expect(button(page, 'Send')).toBeDisabled();
 });
+
+test('several replies make one notice, which opens their thread', async ({
+  stack,
+  page,
+}) => {
+  const [ada, bea] = [await named(stack, 'Ada'), await named(stack, 'Bea')];
+  const thread = await startThread(ada);
+  for (const body of ['Me too', 'And my sister']) {
+    await reply(bea, thread, body);
+    await stack.catchUp();
+  }
+  await openApp(page, { ...ada, path: 'notifications' });
+  const notice = page.getByRole('button', { name: 'New reply' });
+  await expect(notice).toHaveCount(1);
+  await notice.click();
+  await expect(page.getByText('And my sister')).toBeVisible();
+});

@@ -1,6 +1,5 @@
 import type { ListedPerson } from '@arengo/contract/community';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Button, Card, Text } from '../../components';
 import { spacing } from '../../constants';
@@ -14,7 +13,6 @@ interface Props {
 
 /** Someone who is blocked or suspended, with the button that ends it. */
 export function PersonCard({ person, undoLabel, onUndo }: Props): ReactElement {
-  const { t } = useTranslation();
   const format = useFormat();
   return (
     <Card style={styles.card}>
