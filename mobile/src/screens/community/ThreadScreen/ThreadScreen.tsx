@@ -74,6 +74,8 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
             }
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
+            // Android would detach a row that the keyboard covers, and close its open sheet.
+            removeClippedSubviews={false}
             contentContainerStyle={styles.list}
           />
         )}
