@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import path from 'node:path';
 
 export const isRoot = process.getuid?.() === 0;
@@ -24,5 +24,5 @@ export function findPostgresProgram(name: string) {
     ['initdb'],
     versions.map((version) => path.join(DEBIAN_POSTGRES, version, 'bin')),
   );
-  return initdb && path.join(path.dirname(initdb), name);
+  return initdb && path.join(path.dirname(realpathSync(initdb)), name);
 }
