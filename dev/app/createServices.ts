@@ -5,6 +5,7 @@ import type {
 } from '../../mobile/src/services/Services';
 import { fixedApi } from './fixedApi';
 import { localPayments } from './localPayments';
+import { localPush } from './localPush';
 
 type StandIn = (...needs: Parameters<ServicesFactory>) => Partial<Services>;
 
@@ -18,6 +19,9 @@ const STAND_INS: Record<string, StandIn> = {
   'payments-succeed': () => ({ payments: localPayments('succeeded') }),
   'payments-decline': () => ({ payments: localPayments('failed') }),
   'payments-pending': () => ({ payments: localPayments('created') }),
+  push: (call) => ({ push: localPush(call, 'granted') }),
+  'push-ask': (call) => ({ push: localPush(call, 'askable') }),
+  'push-denied': (call) => ({ push: localPush(call, 'denied') }),
 };
 
 function standInNamed(name: string): StandIn {
