@@ -3,9 +3,12 @@ import { DAY } from '@arengo/contract/time';
 import { baseApi } from '../api/baseApi';
 import { selectTimeZone } from '../api/movement.api';
 import { serverClock } from '../api/serverClock';
+import { selectMyTickets } from '../api/tickets.api';
 import { showToast } from '../helpers/toast';
 import type { AppThunk } from '../reducers/store';
 import type { PushMessage } from '../services/PushService';
+import { itemsOf } from '../utils/itemsOf';
+import { isOutdated } from './isOutdated';
 import { kindOf } from './kinds';
 import { inTurn, ledger } from './ledger';
 import { asMessage, keyOf } from './messages';
@@ -21,6 +24,11 @@ export function refreshAfter(notice: { kind: string }): AppThunk {
         ...kindOf(notice).refreshes,
       ]),
     );
+}
+
+/** What a screen has shown is not announced later, even if it stays unread. */
+export function markSeen(keys: string[]): void {
+  void inTurn(() => ledger.markTold(keys));
 }
 
 /** One toast, however many roads the message takes. */
@@ -56,13 +64,15 @@ export function showInPlaceOfPushes(
       const since = Math.max(onDutySince, now - NEWS_FOR);
       const isQuiet =
         user.quiet_hours && quietHoursEnd(now, selectTimeZone(getState()));
+      const tickets = itemsOf(selectMyTickets(getState()).data);
       const owed = newestFirst.filter(
-        (notice) =>
+        (notice, place) =>
           !notice.read_at &&
           !told.includes(notice.id) &&
           Date.parse(notice.created_at) >= since &&
           user.notif_prefs[notice.topic] &&
           !(isQuiet && notice.quiet_hours === 'wait') &&
+          !isOutdated(notice, newestFirst.slice(0, place), tickets) &&
           // The phone's own schedule has that one.
           notice.kind !== 'event_reminder',
       );

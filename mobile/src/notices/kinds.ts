@@ -9,6 +9,8 @@ export interface NoticeKind {
   opens: string;
   /** Only the inbox has its whole text, so a tap on its push or toast goes there first. */
   needsInbox?: boolean;
+  /** Its screen shows the news as it comes, so no toast covers it there. */
+  showsLive?: boolean;
   /** What is out of date once it has arrived. */
   refreshes: Tag[];
 }
@@ -31,7 +33,12 @@ export const NOTICE_KINDS: Partial<Record<string, NoticeKind>> = {
   event_message: { ...EVENT, icon: 'megaphone-outline', needsInbox: true },
   event_reminder: { ...TICKET, icon: 'alarm-outline' },
   seat_available: { ...EVENT, icon: 'people-outline', tone: 'good' },
-  ticket_booked: { ...TICKET, icon: 'ticket-outline', tone: 'good' },
+  ticket_booked: {
+    ...TICKET,
+    icon: 'ticket-outline',
+    tone: 'good',
+    showsLive: true,
+  },
   ticket_released: { ...TICKET, icon: 'hourglass-outline', tone: 'warn' },
   news_important: {
     icon: 'newspaper-outline',
@@ -46,6 +53,7 @@ export const NOTICE_KINDS: Partial<Record<string, NoticeKind>> = {
   thread_reply: {
     icon: 'chatbubbles-outline',
     opens: 'threads/:thread_id',
+    showsLive: true,
     refreshes: ['Thread'],
   },
 };

@@ -98,6 +98,27 @@ test.each([
   },
 );
 
+test.each([
+  ['valid', ['New place', 'Later still']],
+  ['cancelled', []],
+])(
+  'of a night’s changes to a ticket now %s, the morning brings %j',
+  async (status, expected) => {
+    const { app, ticket, add } = await onDuty();
+    const change = (title, data) =>
+      add(title, {
+        kind: 'event_changed',
+        data: { ticket_id: ticket.id, ...data },
+      });
+    change('Later', { now_time: '19:00' });
+    change('New place', { now_place: 'Sala Blu' });
+    change('Later still', { now_time: '20:00' });
+    ticket.status = status;
+    await runBackgroundTask(app, MORNING);
+    expect(shownTitles()).toEqual(expected);
+  },
+);
+
 test('it follows the pages to the soonest ticket', async () => {
   const { app, ticket } = await onDuty();
   const later = aTicket(anEvent({ starts_at: '2027-03-20T10:00:00.000Z' }));

@@ -146,6 +146,27 @@ describe('with the app open', () => {
     },
   );
 
+  test('no toast covers the ticket that was just booked, or follows it', async () => {
+    const ticket = aTicket();
+    const app = await openPhone(`tickets/${ticket.id}`, { tickets: [ticket] });
+    const booked = aNotice({
+      kind: 'ticket_booked',
+      data: { ticket_id: ticket.id },
+    });
+    await overSocket(app, booked);
+    await overSocket(
+      app,
+      aNotice({
+        kind: 'ticket_booked',
+        title: 'Another',
+        data: { ticket_id: 'other' },
+      }),
+    );
+    await press('Back');
+    await roads.push(app, booked);
+    expect(toasts.mock.calls).toMatchObject([[{ text1: 'Another' }]]);
+  });
+
   test('a toast opens what it is about', async () => {
     const event = anEvent();
     const app = await openPhone(null, { events: [event] });

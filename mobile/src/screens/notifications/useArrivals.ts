@@ -6,23 +6,27 @@ import { useServices } from '../../context/ServicesContext';
 import { useSocket } from '../../hooks/useSocket';
 import { useAppDispatch } from '../../hooks/useStore';
 import {
+  markSeen,
   refreshAfter,
   showInPlaceOfPushes,
   toastOnce,
 } from '../../notices/arrivals';
-import { asMessage } from '../../notices/messages';
+import { kindOf } from '../../notices/kinds';
+import { asMessage, keyOf } from '../../notices/messages';
 import type { PushMessage } from '../../services/PushService';
-import { useOpenNotice } from './useOpenNotice';
+import { useNoticeLinks } from './useNoticeLinks';
 
 /** Hears the notices that come while the app runs, over its socket or from the system. */
 export function useArrivals(): void {
   const { push } = useServices();
   const dispatch = useAppDispatch();
-  const open = useOpenNotice('outside');
+  const { open, isOpen } = useNoticeLinks('outside');
 
   function receive(message: PushMessage): void {
-    void dispatch(toastOnce(message, () => open(message.data)));
-    dispatch(refreshAfter(message.data));
+    const { data } = message;
+    if (kindOf(data).showsLive && isOpen(data)) markSeen([keyOf(data)]);
+    else void dispatch(toastOnce(message, () => open(data)));
+    dispatch(refreshAfter(data));
   }
 
   useSocket(noticesSocket, {

@@ -6,13 +6,13 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { refreshAfter } from '../../notices/arrivals';
 import { markRead } from '../../notices/markRead';
 import type { MessageData } from '../../services/PushService';
-import { useOpenNotice } from './useOpenNotice';
+import { useNoticeLinks } from './useNoticeLinks';
 
 /** Follows taps on the system's notifications. */
 export function useTaps(): void {
   const { push } = useServices();
   const dispatch = useAppDispatch();
-  const open = useOpenNotice('outside');
+  const { open } = useNoticeLinks('outside');
   const isSignedIn = useUser() !== null;
   const sessionProvedAt = useAppSelector(
     (state) => selectNoticeStatus(state).fulfilledTimeStamp,

@@ -9,8 +9,8 @@ import { useIsOnline } from '../../../hooks/useConnection';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOnShow } from '../../../hooks/useIsOnShow';
 import type { ScreenProps } from '../../../navigations/params';
-import { inTurn, ledger } from '../../../notices/ledger';
-import { useOpenNotice } from '../useOpenNotice';
+import { markSeen } from '../../../notices/arrivals';
+import { useNoticeLinks } from '../useNoticeLinks';
 import { useUnreadCount } from '../useUnreadCount';
 import { NoticeRow } from './NoticeRow';
 
@@ -22,17 +22,15 @@ export function InboxScreen({
   const isOnline = useIsOnline();
   const isOnShow = useIsOnShow();
   const unread = useUnreadCount();
-  const open = useOpenNotice('inbox');
+  const { open } = useNoticeLinks('inbox');
   const query = useNoticesInfiniteQuery();
   const [markAllRead] = useMarkAllNoticesReadMutation();
   const latest = query.currentData?.pages[0]?.items;
   // Spares one that has arrived since the list was drawn.
   const until = latest?.[0]?.created_at;
 
-  // What was seen here is not announced later, even if it is never opened.
   useEffect(() => {
-    if (isOnShow && latest)
-      void inTurn(() => ledger.markTold(latest.map(({ id }) => id)));
+    if (isOnShow && latest) markSeen(latest.map(({ id }) => id));
   }, [isOnShow, latest]);
 
   return (

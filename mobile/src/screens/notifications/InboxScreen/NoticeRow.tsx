@@ -70,6 +70,7 @@ export function NoticeRow({ notice, format, onOpen }: Props): ReactElement {
               part
             ) : (
               <Text key={index} variant="small" color="textSoft">
+                {'\n'}
                 <Text variant="small" color="textSoft" style={styles.struck}>
                   {part.was}
                 </Text>
