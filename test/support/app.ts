@@ -23,6 +23,21 @@ export async function openApp(
   await page.goto(`/app/${path.replace(/^\//, '')}`);
 }
 
+/** Like `openApp`, and waits until the server will send each new notice to the page. */
+export async function openListeningApp(
+  page: Page,
+  options: { token: string; path?: string },
+) {
+  const isListening = new Promise((resolve) =>
+    page.on('websocket', (socket) => {
+      if (socket.url().endsWith('/notifications'))
+        socket.once('framereceived', resolve);
+    }),
+  );
+  await openApp(page, options);
+  await isListening;
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name, exact: true }).click();
 }

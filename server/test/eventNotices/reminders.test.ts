@@ -39,7 +39,10 @@ test('by default they come the evening before and two hours before', async () =>
   expect(await remindedAt(ada, EACH)).toEqual([EVENING, TWO_HOURS]);
   expect((await ada.inbox())[0]).toMatchObject({
     body: 'Town meeting, Thu 13 March, 18:00. Sala Verde, Torino.',
-    data: { ticket_id: ada.ticket.id },
+    data: {
+      ticket_id: ada.ticket.id,
+      reminder_at: new Date(TWO_HOURS).toISOString(),
+    },
   });
 });
 

@@ -1,3 +1,4 @@
+import { DAY } from '@arengo/contract/time';
 import { ok } from '@arengo/test/vitest';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
@@ -68,6 +69,13 @@ describe('with a gateway', () => {
     expect(await tokensPushedFor(a)).toEqual([]);
     await ok(a.post('/auth/logout'));
     expect(await tokensPushedFor(b)).toEqual(['shared']);
+  });
+
+  test('a token goes when its session runs out', async () => {
+    const person = await stack.person();
+    await ok(register(person, 'forgotten'));
+    await stack.advance(400 * DAY);
+    expect(await tokensPushedFor(person)).toEqual([]);
   });
 
   test.each([
