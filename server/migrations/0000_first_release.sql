@@ -360,6 +360,7 @@ CREATE TABLE "device_tokens" (
 	"token" text NOT NULL,
 	"platform" text NOT NULL,
 	"user_id" uuid NOT NULL,
+	"user_seq" integer NOT NULL,
 	"session_id" uuid NOT NULL,
 	CONSTRAINT "device_tokens_token_unique" UNIQUE("token")
 );
@@ -571,6 +572,7 @@ CREATE INDEX "broadcast_ranges_due_at_index" ON "broadcast_ranges" USING btree (
 CREATE INDEX "broadcast_reads_broadcast_id_index" ON "broadcast_reads" USING btree ("broadcast_id");--> statement-breakpoint
 CREATE INDEX "broadcasts_sent_at_id_index" ON "broadcasts" USING btree ("sent_at","id");--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_user_seq_index" ON "device_tokens" USING btree ("user_seq");--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "notices_kind_send_at_index" ON "notices" USING btree ("kind","send_at") WHERE "notices"."state" = 'waiting';--> statement-breakpoint
 CREATE INDEX "notices_kind_push_due_at_index" ON "notices" USING btree ("kind","push_due_at") WHERE "notices"."push_due_at" is not null;--> statement-breakpoint

@@ -20,10 +20,11 @@ export function addCrowd(
     ), people as (
       insert into users (id, username, email, first_name, last_name, language, quiet_hours, privacy_consent_at, created_at)
       select id, name, name || '@arengo.test', 'Ada', 'Prova', ${language}, false, '2020-01-01', '2020-01-01' from crowd
+      returning id, seq
     ), signed_in as (
       insert into sessions (id, user_id, token_hash, opens_office, renews_with_use, created_at, expires_at)
       select id, id, encode(sha256(convert_to(name, 'utf8')), 'hex'), true, false, '2020-01-01', '2099-01-01' from crowd
     )
-    insert into device_tokens (token, platform, user_id, session_id)
-    select ${token}, ${platform}, id, id from crowd`);
+    insert into device_tokens (token, platform, user_id, user_seq, session_id)
+    select ${token}, ${platform}, id, seq, id from crowd join people using (id) order by n`);
 }

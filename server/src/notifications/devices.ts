@@ -1,7 +1,7 @@
 import { registerDevice, removeDevice } from '@arengo/contract/notifications';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { problems } from '@arengo/contract/core';
-import { sessions } from '../accounts/tables';
+import { sessions, users } from '../accounts/tables';
 import { route } from '../platform/http/route';
 import { Refusal } from '../platform/refusal';
 import { readStatus } from './inbox/status';
@@ -12,6 +12,7 @@ export const registerDeviceRoute = route(
   async (context, { caller, body: { token, platform } }) => {
     const owner = {
       user_id: caller.id,
+      user_seq: sql`(select seq from ${users} where ${eq(users.id, caller.id)})`,
       session_id: caller.sessionId,
       platform,
     };

@@ -27,7 +27,7 @@ export const notificationsFeature: Feature = {
     composeNotices,
     pushNotices,
     startBroadcasts,
-    pushBroadcasts,
+    ...pushBroadcasts,
     mailNotices,
     pruneNotices,
   ],

@@ -26,11 +26,17 @@ export const deviceTokens = pgTable(
     user_id: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    /** A copy of the person's `seq`, so that the devices of a broadcast's range lie together in an index. */
+    user_seq: integer().notNull(),
     session_id: uuid()
       .notNull()
       .references(() => sessions.id, { onDelete: 'cascade' }),
   },
-  (table) => [index().on(table.user_id), index().on(table.session_id)],
+  (table) => [
+    index().on(table.user_id),
+    index().on(table.user_seq),
+    index().on(table.session_id),
+  ],
 );
 
 /** One person's notice, from the moment it is caused until it leaves their inbox. */

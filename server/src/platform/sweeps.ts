@@ -7,6 +7,8 @@ import type { Context } from './context';
 export interface Sweep {
   name: string;
   everyMs: number;
+  /** A live topic on which it runs without waiting for its turn. */
+  wakesOn?: string;
   /** May return how many rows it acted on. It runs again at once until that is none. */
   run(context: Context): Promise<number | void>;
 }
@@ -56,6 +58,9 @@ export function createSweeper(context: Context, sweeps: Sweep[]): Sweeper {
       timers = sweeps.map((sweep) =>
         setInterval(() => void runOrJoin(sweep), sweep.everyMs),
       );
+      for (const sweep of sweeps)
+        if (sweep.wakesOn)
+          context.live.subscribe(sweep.wakesOn, () => void runOrJoin(sweep));
       void sweepAll();
     },
     sweepAll,

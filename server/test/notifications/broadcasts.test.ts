@@ -118,7 +118,8 @@ test('a personal notice overtakes a large broadcast, whose progress shows', asyn
   const [halfway, rest] = [gate(), gate()];
   push.faults = {
     beforeAnswer: (tokens) =>
-      tokens.includes('crowd_4500') && (halfway.open(), rest.opened),
+      tokens.some((token) => /^crowd_[4-9]500$/.test(token)) &&
+      (halfway.open(), rest.opened),
   };
   const subject = await announce();
   await halfway.opened;

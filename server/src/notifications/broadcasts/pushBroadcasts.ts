@@ -3,6 +3,7 @@ import { inArray, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import type { Sweep } from '../../platform/sweeps';
+import { EVERY_INBOX } from '../inbox/liveInbox';
 import { handlingOf } from '../kinds';
 import type { Push } from '../push/payload';
 import { endOfClaim } from '../push/pushTo';
@@ -12,7 +13,8 @@ import { readAnnouncement } from './announcement';
 import { pushRange } from './pushRange';
 
 // Few, so that the gateway's queue stays short and personal notices overtake.
-const RANGES_AT_ONCE = 4;
+const RANGES_AT_ONCE = 2;
+const LANES = 3;
 
 const claimRanges = prepared((db) =>
   db
@@ -40,9 +42,10 @@ async function readPushes(
   return { en: { ...push, ...en }, it: { ...push, ...it } };
 }
 
-export const pushBroadcasts: Sweep = {
+const lane: Sweep = {
   name: 'push broadcasts',
   everyMs: POLL_MS,
+  wakesOn: EVERY_INBOX,
   async run(context) {
     const { db, clock } = context;
     const now = clock.now();
@@ -71,3 +74,8 @@ export const pushBroadcasts: Sweep = {
     return ranges.length;
   },
 };
+
+/** Side by side, so that one reads its people while another waits for the gateway. */
+export const pushBroadcasts: Sweep[] = Array.from({ length: LANES }, () => ({
+  ...lane,
+}));

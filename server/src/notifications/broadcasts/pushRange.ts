@@ -1,11 +1,13 @@
-import type { Localized } from '@arengo/contract/core';
+import type { Language, Localized } from '@arengo/contract/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/database/connection';
+import { found } from '../../platform/refusal';
 import { isMeantFor, topicIsOn } from '../audience';
 import type { Push } from '../push/payload';
 import type { Tally } from '../push/pushState';
-import { devicesOfUser, pushTo } from '../push/pushTo';
+import { devicesOfUser, pushTo, type Recipient } from '../push/pushTo';
 import {
   broadcastRanges,
   broadcastReads,
@@ -24,6 +26,30 @@ function inRange({ first_seq, remaining }: RangeRow): SQL {
     : sql`${users.seq} between ${first_seq} and ${first_seq + PEOPLE_PER_RANGE - 1}`;
 }
 
+interface Person extends Pick<
+  Recipient,
+  'topicIsOn' | 'keepsQuietHours' | 'devices'
+> {
+  seq: number;
+  language: Language;
+  hasRead: boolean | null;
+}
+
+/** As one JSON value, which is parsed several times faster than a thousand rows. */
+async function readPeople(db: Db, range: RangeRow): Promise<Person[]> {
+  const { rows } = await db.execute<{ people: Person[] | null }>(sql`
+    select json_agg(person) as people from (
+      select ${users.seq}, ${users.language},
+        ${range.remaining ? hasRead : sql`false`} as "hasRead",
+        ${topicIsOn(broadcasts.topic)} as "topicIsOn",
+        ${users.quiet_hours} as "keepsQuietHours",
+        ${devicesOfUser} as devices
+      from ${users} join ${broadcasts} on ${eq(broadcasts.id, range.broadcast_id)}
+      where ${inRange(range)} and ${isMeantFor}
+    ) person`);
+  return found(rows).people ?? [];
+}
+
 /** One pass over a claimed range: at first everyone, then those who were held or are to be retried. */
 export async function pushRange(
   context: Context,
@@ -31,18 +57,7 @@ export async function pushRange(
   pushes: Localized<Push> | undefined,
 ): Promise<void> {
   const { db } = context;
-  const people = await db
-    .select({
-      seq: users.seq,
-      language: users.language,
-      hasRead: range.remaining ? hasRead : sql<boolean>`false`,
-      topicIsOn: topicIsOn(broadcasts.topic),
-      keepsQuietHours: users.quiet_hours,
-      devices: devicesOfUser,
-    })
-    .from(users)
-    .innerJoin(broadcasts, eq(broadcasts.id, range.broadcast_id))
-    .where(and(inRange(range), isMeantFor));
+  const people = await readPeople(db, range);
   const outcomes = await pushTo(
     context,
     people.map((person) => ({

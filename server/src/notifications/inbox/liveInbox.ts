@@ -14,7 +14,7 @@ interface Batch {
 }
 type Arrival = Batch | { broadcastId: string };
 
-const EVERY_INBOX = 'inbox';
+export const EVERY_INBOX = 'inbox';
 const inboxOf = (userId: string): string => `inbox:${userId}`;
 
 export function announceNotices(

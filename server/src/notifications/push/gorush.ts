@@ -3,6 +3,9 @@ import {
   type DevicePlatform,
 } from '@arengo/contract/notifications';
 import { SECOND } from '@arengo/contract/time';
+import http from 'node:http';
+import https from 'node:https';
+import { text } from 'node:stream/consumers';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import type { Settings } from '../../platform/settings';
@@ -68,24 +71,29 @@ async function post(
   expectedStatus = 200,
 ): Promise<unknown> {
   const authorization = settings.PUSH_GATEWAY_AUTHORIZATION;
-  const response = await fetch(`${settings.PUSH_GATEWAY_URL}/api/push`, {
+  const url = new URL(`${settings.PUSH_GATEWAY_URL}/api/push`);
+  const options = {
     method: 'POST',
     headers: {
       'content-type': 'application/json',
       ...(authorization && { authorization }),
     },
-    body: JSON.stringify({
-      notifications: items.map(({ payload, devices }) => ({
-        ...payload,
-        tokens: devices.map(({ token }) => token),
-      })),
-    }),
-    redirect: 'error',
     signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
-  });
-  const reply = await response.text();
-  if (response.status !== expectedStatus)
-    throw new Error(`The push gateway answered ${response.status}.`);
+  };
+  const notifications = items.map(({ payload, devices }) => ({
+    ...payload,
+    tokens: devices.map(({ token }) => token),
+  }));
+  // Not `fetch`, which costs a large broadcast much more time and memory.
+  const response = await new Promise<http.IncomingMessage>((resolve, reject) =>
+    (url.protocol === 'https:' ? https : http)
+      .request(url, options, resolve)
+      .on('error', reject)
+      .end(JSON.stringify({ notifications })),
+  );
+  const reply = await text(response);
+  if (response.statusCode !== expectedStatus)
+    throw new Error(`The push gateway answered ${response.statusCode}.`);
   return JSON.parse(reply);
 }
 

@@ -30,7 +30,7 @@ export interface Outcome {
 /** A column beside `users`. As a subquery it always goes by the index, where a join may read the whole table. */
 export const devicesOfUser = sql<Device[]>`array_to_json(array(
   select device from (
-    select id, platform, token from ${deviceTokens} where ${deviceTokens.user_id} = ${users.id}
+    select id, platform, token from ${deviceTokens} where ${deviceTokens.user_seq} = ${users.seq}
   ) device))`;
 
 /** Claimed work falls due again at this time, so that a killed server loses none. */
@@ -48,11 +48,8 @@ export async function pushTo(
   const morning = quietHoursEnd(now, settings.TIME_ZONE);
   const outgoing = new Map<Push, Device[]>();
 
-  function sendOrSayWhyNot({
-    push,
-    reached,
-    ...person
-  }: Recipient): PushState | undefined {
+  function sendOrSayWhyNot(person: Recipient): PushState | undefined {
+    const { push, reached } = person;
     const devices = person.devices.filter(
       ({ id, platform }) =>
         canPushTo(settings, platform) && !reached.includes(id),
@@ -76,12 +73,12 @@ export async function pushTo(
   if (dead.length > 0)
     await db.delete(deviceTokens).where(inArray(deviceTokens.id, dead));
 
-  return recipients.map(({ devices, failures, ...earlier }, index) => {
+  return recipients.map(({ devices, failures, reached: earlier }, index) => {
     const whyNot = unsent[index];
     const reached = devices
       .filter(
         (device) =>
-          earlier.reached.includes(device.id) ||
+          earlier.includes(device.id) ||
           (!whyNot &&
             canPushTo(settings, device.platform) &&
             !faults.has(device)),
