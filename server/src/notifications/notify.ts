@@ -67,9 +67,11 @@ export async function notify<Details>(
   );
 }
 
+export const BROADCAST_ADDED = 'broadcast added';
+
 /** Calling it again for the subject only moves the time of one that has not gone yet. */
 export async function broadcast(
-  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  { db, clock, live }: Pick<Context, 'db' | 'clock' | 'live'>,
   kind: BroadcastKind,
   added: { subjectId: string; sendAt?: Date; sendingId?: string },
 ): Promise<void> {
@@ -88,4 +90,5 @@ export async function broadcast(
       set: { due_at },
       setWhere: isNull(broadcasts.sent_at),
     });
+  await live.publish(db, [BROADCAST_ADDED]);
 }

@@ -10,8 +10,12 @@ import { route } from '../platform/http/route';
 import { tickets, type TicketRow } from '../tickets/tables';
 import { isLive } from '../tickets/ticketStates';
 
-const { first_name, last_name, email, last_name_key } = users;
-const holder = { first_name, last_name, email, last_name_key };
+const holder = {
+  first_name: users.first_name,
+  last_name: users.last_name,
+  email: users.email,
+  last_name_key: users.last_name_key,
+};
 export type AttendeeRow = TicketRow & Pick<UserRow, keyof typeof holder>;
 
 const FILTERS = {
@@ -25,6 +29,14 @@ export async function pageOfAttendees(
   eventId: string,
   query: ParsedInputOf<typeof listAttendees>['query'],
 ): Promise<Page<AttendeeRow>> {
+  // Given a plain join, PostgreSQL may walk the whole movement by name in search of holders.
+  const ticketHolder = db
+    .select(holder)
+    .from(users)
+    .where(eq(users.id, tickets.user_id))
+    .limit(1)
+    .as('holder');
+  const { first_name, last_name, email, last_name_key } = ticketHolder;
   const { after, order, limit, page } = keyset(query, 'asc', [
     last_name_key,
     tickets.id,
@@ -33,9 +45,15 @@ export async function pageOfAttendees(
     (word) => sql`strpos(${last_name_key}, ${word}) > 0`,
   );
   const rows = await db
-    .select({ ...getTableColumns(tickets), ...holder })
+    .select({
+      ...getTableColumns(tickets),
+      first_name,
+      last_name,
+      email,
+      last_name_key,
+    })
     .from(tickets)
-    .innerJoin(users, eq(users.id, tickets.user_id))
+    .crossJoinLateral(ticketHolder)
     .where(
       and(
         eq(tickets.event_id, eventId),

@@ -127,13 +127,13 @@ export function senderForSuite(settings?) {
       with people as (
         insert into users (username, first_name, last_name, privacy_consent_at, created_at)
         select 'crowd_' || n, 'A', 'B', '2020-01-01', '2020-01-01' from generate_series(1, ${size}::int) n
-        returning id, username
+        returning id, seq, username
       ), signed_in as (
         insert into sessions (id, user_id, token_hash, opens_office, renews_with_use, created_at, expires_at)
         select id, id, username, false, true, '2020-01-01', '2099-01-01' from people
       )
-      insert into device_tokens (token, platform, user_id, session_id)
-      select username, ${platform}, id, id from people`,
+      insert into device_tokens (token, platform, user_id, user_seq, session_id)
+      select username, ${platform}, id, seq, id from people`,
 
     async tell(people, facts = {}, fields = {}) {
       const subject = newSubject(facts);

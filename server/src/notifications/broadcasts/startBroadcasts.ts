@@ -5,6 +5,7 @@ import { prepared } from '../../platform/database/prepared';
 import type { Sweep } from '../../platform/sweeps';
 import { announceBroadcast } from '../inbox/liveInbox';
 import { handlingOf } from '../kinds';
+import { BROADCAST_ADDED } from '../notify';
 import { broadcastRanges, broadcasts } from '../tables';
 import { POLL_MS } from '../timing';
 import { PEOPLE_PER_RANGE, readAnnouncement } from './announcement';
@@ -59,6 +60,7 @@ async function start(context: Context, id: string): Promise<void> {
 export const startBroadcasts: Sweep = {
   name: 'start broadcasts',
   everyMs: POLL_MS,
+  wakesOn: BROADCAST_ADDED,
   async run(context) {
     const due = await dueBroadcasts(context.db).execute({
       now: context.clock.now(),
