@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 import english from './locales/en.json';
 import { version } from './package.json';
 import brand from './src/constants/brand.json';
@@ -15,6 +16,7 @@ const config: ExpoConfig = {
   scheme: 'arengo',
   version,
   orientation: 'portrait',
+  // On Android this takes expo-system-ui, which no code imports.
   userInterfaceStyle: 'light',
   primaryColor: brand.primary,
   icon: './assets/icon.png',
@@ -38,6 +40,7 @@ const config: ExpoConfig = {
       backgroundColor: brand.primary,
     },
     blockedPermissions: [
+      'ACCESS_WIFI_STATE',
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'RECORD_AUDIO',
@@ -59,6 +62,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-apple-authentication',
     'expo-background-task',
+    // Built with Xcode 27 or later, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
@@ -89,4 +94,20 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Android's QR and push libraries send Google diagnostics, through a sender that they find by this service. */
+function withoutDiagnostics(expo: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(expo, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
+      mod.modResults,
+    );
+    const removal = {
+      'android:name':
+        'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
+      'tools:node': 'remove',
+    };
+    (application.service ??= []).push({ $: removal });
+    return mod;
+  });
+}
+
+export default withoutDiagnostics(config);
