@@ -1,39 +1,57 @@
 import { fileNameOf } from '@arengo/contract/core';
-import { act, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { act } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { shareFile } from '../../src/helpers/shareFile';
 import { signedOut } from '../../src/reducers/session.reducer';
+import { aUser, renderApp, settle } from '../support/renderApp';
 import { openEvents, press } from './openEvents';
 import { anEvent, aTicket } from './samples';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
+const isAndroid = Platform.OS === 'android';
 const ENTRY = 'BEGIN:VCALENDAR\r\nEND:VCALENDAR';
 const sharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
 test.each(['events', 'tickets'])(
-  'Add to calendar under %s shares the server’s entry, which sign-out removes',
+  'Add to calendar under %s takes the server’s entry to where a calendar is offered',
   async (place) => {
     const event = anEvent();
     const records = { events: [event], tickets: [aTicket(event)] };
-    const app = await openEvents(`${place}/${records[place][0].id}`, {
+    const path = `/events/${event.id}/calendar.ics`;
+    await openEvents(`${place}/${records[place][0].id}`, {
       ...records,
-      replies: { [`GET /events/${event.id}/calendar.ics`]: ENTRY },
+      replies: { [`GET ${path}`]: ENTRY },
     });
+    if (isAndroid) startActivityAsync.mockResolvedValueOnce({});
     await press('Add to calendar');
-    await waitFor(() =>
-      expect(shareAsync).toHaveBeenCalledWith(
-        expect.stringMatching(/\/Town-meeting\.ics$/),
-        expect.objectContaining({ mimeType: 'text/calendar' }),
-      ),
-    );
-    expect(await sharedFile().text()).toBe(ENTRY);
+    await settle();
 
-    await act(async () => app.store.dispatch(signedOut({ reason: 'chosen' })));
-    expect(sharedFile().exists).toBe(false);
+    expect(shareAsync).not.toHaveBeenCalled();
+    if (isAndroid) {
+      expect(startActivityAsync).toHaveBeenCalledWith(
+        'android.intent.action.VIEW',
+        expect.objectContaining({ type: 'text/calendar', flags: 1 }),
+      );
+      const file = new File(Paths.cache, 'shared', 'Town-meeting.ics');
+      expect(await file.text()).toBe(ENTRY);
+    } else expect(openURL).toHaveBeenCalledWith(`http://localhost:4000${path}`);
   },
 );
+
+test('an export goes to the share sheet, and sign-out removes it', async () => {
+  const app = await renderApp({ user: aUser() });
+  await shareFile({ title: 'My data', type: 'json', content: '{}' });
+  expect(startActivityAsync).not.toHaveBeenCalled();
+  expect(sharedFile().exists).toBe(true);
+
+  await act(async () => app.store.dispatch(signedOut({ reason: 'chosen' })));
+  expect(sharedFile().exists).toBe(false);
+});
 
 test('sharing again replaces the file', async () => {
   await shareFile({ title: 'My data', type: 'json', content: '{"long":1}' });
