@@ -24,6 +24,24 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 
 const NUMBER_LOCALES: Localized = { en: 'en-GB', it: 'it-IT' };
+const NUMBER_STYLES = {
+  money: { style: 'currency', currency: 'EUR' },
+  count: {},
+  size: { maximumFractionDigits: 1 },
+} as const;
+
+// Hermes would build a new one at each `toLocaleString`, slowly on Android.
+const numberFormats: Record<string, Intl.NumberFormat> = {};
+
+function numberFormat(
+  language: Language,
+  style: keyof typeof NUMBER_STYLES,
+): Intl.NumberFormat {
+  return (numberFormats[language + style] ??= new Intl.NumberFormat(
+    NUMBER_LOCALES[language],
+    NUMBER_STYLES[style],
+  ));
+}
 
 export interface Formatter {
   instant(instant: Instant, style: DateStyle): string;
@@ -46,15 +64,11 @@ export function createFormatter(
   return {
     instant: (instant, style) => show(instant, timeZone, style),
     day: (day, style = 'full') => show(day, 'UTC', style),
-    money: (cents) =>
-      (cents / 100).toLocaleString(NUMBER_LOCALES[language], {
-        style: 'currency',
-        currency: 'EUR',
-      }),
-    count: (count) => count.toLocaleString(NUMBER_LOCALES[language]),
+    money: (cents) => numberFormat(language, 'money').format(cents / 100),
+    count: (count) => numberFormat(language, 'count').format(count),
     fileSize: (bytes) =>
       bytes < MEGABYTE
         ? `${Math.ceil(bytes / 1024)} KB`
-        : `${(bytes / MEGABYTE).toLocaleString(NUMBER_LOCALES[language], { maximumFractionDigits: 1 })} MB`,
+        : `${numberFormat(language, 'size').format(bytes / MEGABYTE)} MB`,
   };
 }
