@@ -8,6 +8,7 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
 import { isApiError, messageOf } from '../api/apiError';
 import { useBusy } from './useBusy';
@@ -29,6 +30,12 @@ export interface AppForm<
   /** A failure that belongs to no field. */
   error: string | undefined;
   hasUnsavedChanges: boolean;
+}
+
+/** A tick box or a date takes no focus, and iOS has no live regions, so its fault would go unheard. */
+function announce(fault: unknown): void {
+  if (typeof fault === 'string')
+    AccessibilityInfo.announceForAccessibility(fault);
 }
 
 export function useAppForm<Typed extends FieldValues, Tidied>({
@@ -56,17 +63,21 @@ export function useAppForm<Typed extends FieldValues, Tidied>({
     const mustWait = isApiError(error) && error.retryAfterSeconds;
     if (inForm.length === 0 || mustWait)
       form.setError('root', { message: messageOf(error) });
+    else announce(inForm[0]?.[1]);
   }
 
   const [submit, isBusy] = useBusy(
-    form.handleSubmit(async (values) => {
-      try {
-        await onSubmit(values);
-        form.reset(form.getValues(), { keepErrors: true });
-      } catch (error) {
-        showFailure(error);
-      }
-    }),
+    form.handleSubmit(
+      async (values) => {
+        try {
+          await onSubmit(values);
+          form.reset(form.getValues(), { keepErrors: true });
+        } catch (error) {
+          showFailure(error);
+        }
+      },
+      (faults) => announce(Object.values(faults)[0]?.message),
+    ),
   );
 
   const { errors, isDirty } = form.formState;

@@ -44,7 +44,8 @@ export function createLinking(
   doorkeeper: Doorkeeper,
 ): LinkingOptions<StackParams> {
   return {
-    prefixes: [SCHEME, createURL('/'), SERVER_ADDRESS],
+    // Expo Go launches the app at its bare address, which lacks the `/--/` of its links.
+    prefixes: [SCHEME, createURL('/'), createURL(''), SERVER_ADDRESS],
     config,
     getInitialURL: async () => (await getInitialURL()) ?? SCHEME,
     getStateFromPath(path, options) {

@@ -27,6 +27,10 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / type.fontSize)}
+      // Unlike View, a phone's Text ignores `aria-live`.
+      accessibilityLiveRegion={
+        props['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       style={[
         type,
         { color: colors[color] },

@@ -1,6 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StatusBar,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import {
   colors,
@@ -12,9 +18,11 @@ import {
   type TextVariant,
 } from '../../constants';
 import { nameDialogAround } from '../../helpers/nameDialogAround';
+import { useVoiceOver } from '../../hooks/useVoiceOver';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import type { Choice } from './Choice';
+import { SheetSelect } from './SheetSelect';
 
 interface Props<Value> extends Choice<Value> {
   placeholder?: string;
@@ -36,6 +44,7 @@ export function Select<Value>({
   style,
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
+  const hasVoiceOver = useVoiceOver();
   // The library writes into its items, and takes a null value for no choice.
   const items = useMemo(
     () => options.map((option) => ({ ...option, key: String(option.value) })),
@@ -45,6 +54,15 @@ export function Select<Value>({
   const shown = chosen?.label ?? placeholder ?? t('common.form.choose');
   const name = `${label}: ${shown}`;
   const text = [typography[variant], styles.text];
+
+  // The library wraps its menu in one touchable, inside which VoiceOver reaches no option.
+  if (hasVoiceOver)
+    return (
+      <SheetSelect
+        {...{ label, options, value, onChange, shown, variant }}
+        style={[styles.box, style]}
+      />
+    );
 
   return (
     <Dropdown
@@ -62,7 +80,12 @@ export function Select<Value>({
       containerStyle={styles.menu}
       selectedTextStyle={text}
       placeholderStyle={[text, styles.placeholder]}
-      selectedTextProps={{ ...AS_BUTTON, 'aria-label': name, numberOfLines: 1 }}
+      selectedTextProps={{
+        ...AS_BUTTON,
+        'aria-label': name,
+        numberOfLines: 1,
+        maxFontSizeMultiplier: 2,
+      }}
       renderRightIcon={(isOpen) => (
         <Icon
           name={isOpen ? 'chevron-up' : 'chevron-down'}
@@ -106,6 +129,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radius.card,
     boxShadow: shadows.raised,
+    // The library adds Android's status bar, which an edge-to-edge window has counted already.
+    top: -(StatusBar.currentHeight ?? 0),
   },
   item: {
     minHeight: TOUCH_TARGET,

@@ -121,6 +121,8 @@ export function PagedList<Item extends { id: string }>({
       }}
       onEndReachedThreshold={1.5}
       windowSize={9}
+      // Android would close a row's sheet once the keyboard pushed that row out of view.
+      removeClippedSubviews={false}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

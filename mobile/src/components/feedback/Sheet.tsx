@@ -5,7 +5,6 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -14,6 +13,7 @@ import { colors, radius, spacing } from '../../constants';
 import { useEased } from '../../hooks/useEased';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
+import { FieldScrollView } from '../frame/FieldScrollView';
 
 interface Props {
   visible: boolean;
@@ -73,13 +73,12 @@ function OpenSheet({
               onPress={onClose}
             />
           </View>
-          <ScrollView
+          <FieldScrollView
             alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FieldScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
         <Pressable

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, radius, shadows, spacing } from '../../constants';
 import type { ToastOptions } from '../../helpers/toast';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from '../controls/Touchable';
@@ -48,12 +49,14 @@ function drawToast({
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  // The library makes way for the keyboard on iOS only.
+  const keyboard = useKeyboardHeight();
   return (
     <Toast
       type="arengo"
       config={{ arengo: drawToast }}
       position="bottom"
-      bottomOffset={bottom + BOTTOM_CLEARANCE}
+      bottomOffset={keyboard + bottom + BOTTOM_CLEARANCE}
     />
   );
 }

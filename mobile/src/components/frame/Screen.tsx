@@ -9,9 +9,9 @@ import {
 } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
+  type ScrollView,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants';
@@ -19,6 +19,7 @@ import {
   FreshnessContext,
   type Freshness,
 } from '../../context/FreshnessContext';
+import { FieldScrollView } from './FieldScrollView';
 import { OfflineBar } from './OfflineBar';
 import { TopBar, type TopBarProps } from './TopBar';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -64,15 +65,14 @@ export function Screen({
         {isFocused && <OfflineBar {...freshness} />}
         <FreshnessContext value={setFreshness}>
           {scroll ? (
-            <ScrollView
+            <FieldScrollView
               ref={scrollRef}
               tabIndex={0}
-              keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </FieldScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}

@@ -21,8 +21,9 @@ export function ListRow({ onPress, trailing, ...row }: Props): ReactElement {
   ) : (
     <Icon name="chevron-forward" size={18} color="muted" />
   );
+  // Not `aria-busy`: Android would go on calling a row that has no label "busy".
   return (
-    <Touchable aria-busy={isBusy} disabled={row.disabled} onPress={press}>
+    <Touchable disabled={row.disabled || isBusy} onPress={press}>
       <RowBody {...row}>{trailing === undefined ? hint : trailing}</RowBody>
     </Touchable>
   );

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import {
   useRequestPasswordResetMutation,
   useRequestSignInCodeMutation,
@@ -12,6 +13,8 @@ export function useSendCode(): (request: CodeRequest) => Promise<void> {
   const [verify] = useResendVerificationMutation();
 
   return async (request) => {
+    // The code's screen makes room only for a keyboard that opens after it.
+    Keyboard.dismiss();
     const call =
       request.purpose === 'verify'
         ? verify({ body: { registration_id: request.registration_id } })

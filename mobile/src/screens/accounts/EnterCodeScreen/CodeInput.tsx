@@ -42,7 +42,6 @@ export function CodeInput({ ref, code, error, onChange }: Props): ReactElement {
         <TextInput
           ref={ref}
           autoFocus
-          caretHidden
           aria-label={t('accounts.code.label')}
           aria-invalid={error !== undefined}
           accessibilityHint={error}

@@ -15,7 +15,8 @@ export const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    // iOS gives no touches to a view that is any fainter.
+    // iOS gives no touches to a view that is any fainter. It hides the caret
+    // too, which `caretHidden` would do at the price of Android's Paste.
     opacity: 0.02,
     color: colors.transparent,
     // Safari zooms in on a smaller one.

@@ -1,6 +1,7 @@
 import { register } from '@arengo/contract/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useRegisterMutation } from '../../../api/accounts.api';
 import { awaitedCode } from '../../../helpers/awaitedCode';
 import { useAppForm } from '../../../hooks/useAppForm';
@@ -23,6 +24,8 @@ export function RegisterScreen({
     schema: register.body,
     defaultValues: { ...BLANK_ACCOUNT, email: '', password: '' },
     async onSubmit(body) {
+      // The code's screen makes room only for a keyboard that opens after it.
+      Keyboard.dismiss();
       await awaitedCode.remember({
         ...(await send({ body }).unwrap()),
         purpose: 'verify',
