@@ -1,16 +1,7 @@
 import { markThreadRead } from '@arengo/contract/community';
 import type { Localized } from '@arengo/contract/core';
-import {
-  and,
-  eq,
-  exists,
-  gte,
-  not,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
-import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
+import { and, eq, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { topicIsOn } from '../notifications/audience';
 import { markNoticesRead } from '../notifications/inbox/markRead';
@@ -46,21 +37,14 @@ function hasNews(
 ): SQL {
   const thread = alias(posts, 'thread');
   const reply = alias(posts, 'reply');
-  return exists(
-    new QueryBuilder()
-      .select({ id: reply.id })
-      .from(thread)
-      .innerJoin(reply, eq(reply.thread_id, thread.id))
-      .where(
-        and(
-          eq(thread.id, threadId),
-          gte(reply.created_at, sql`(${details} ->> 'since')::timestamptz`),
-          sql`${reply.author_id} is distinct from ${readerId}`,
-          isShownTo(readerId, thread),
-          isShownTo(readerId, reply),
-        ),
-      ),
-  );
+  // Not EXISTS, which the planner may turn into a join of every notice with every reply.
+  return sql`coalesce((
+    select (
+      select true from ${posts} reply
+      where ${reply.thread_id} = ${thread.id} and ${reply.created_at} >= (${details} ->> 'since')::timestamptz
+        and ${reply.author_id} is distinct from ${readerId} and ${isShownTo(readerId, reply)}
+      order by ${reply.created_at} desc limit 1)
+    from ${posts} thread where ${thread.id} = ${threadId} and ${isShownTo(readerId, thread)}), false)`;
 }
 
 /** For each notice, its thread's title if there is still a reply for its person to read. */
