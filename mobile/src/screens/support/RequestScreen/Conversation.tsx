@@ -34,15 +34,17 @@ interface Props {
 export function Conversation({ ticket, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const scroll = useRef<ScrollView>(null);
+  const showLatest = (): void =>
+    scroll.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
       ref={scroll}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
-      onContentSizeChange={() =>
-        scroll.current?.scrollToEnd({ animated: false })
-      }
+      onContentSizeChange={showLatest}
+      // The rising keyboard would otherwise hide the reply that is being answered.
+      onLayout={showLatest}
       contentContainerStyle={styles.messages}
     >
       <RequestHead ticket={ticket} />
