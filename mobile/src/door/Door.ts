@@ -28,6 +28,9 @@ import { wasLetIn, type Outcome, type Presented } from './Outcome';
 import { RecentScans } from './RecentScans';
 import { SavedList } from './SavedList';
 
+// On Android, `localeCompare` builds one of these at every comparison.
+const alphabet = new Intl.Collator();
+
 /** One event's door on this phone. The server decides when it can do so at once, and the saved list otherwise. */
 export class Door {
   readonly storage: DoorStorage;
@@ -118,7 +121,7 @@ export class Door {
     const knowledge = this.knowledge();
     return matches
       .map((entry) => withOwnScans(entry, knowledge))
-      .sort((a, b) => a.name.localeCompare(b.name));
+      .sort((a, b) => alphabet.compare(a.name, b.name));
   }
 
   takeCounts(counts: DoorCounts): void {

@@ -60,6 +60,8 @@ const styles = StyleSheet.create({
   shade: {
     position: 'absolute',
     inset: -SHADE,
+    // Without it iOS paints this border into a bitmap of about 120 MB.
+    overflow: 'hidden',
     borderWidth: SHADE,
     borderColor: colors.scrim,
     borderRadius: SHADE + radius.large,
