@@ -55,6 +55,12 @@ export function watchConnection(): AppThunk<() => void> {
         const appState = AppState.addEventListener('change', (state) =>
           dispatch(state === 'active' ? onFocus() : onFocusLost()),
         );
+        // Android can discard the screens and keep the store, which then misses the app's return.
+        if (
+          AppState.currentState === 'active' &&
+          !getState().api.config.focused
+        )
+          dispatch(onFocus());
         return () => {
           stopReloading();
           stopWatching();

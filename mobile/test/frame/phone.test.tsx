@@ -2,12 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createURL, getInitialURL } from 'expo-linking';
 import {
   AccessibilityInfo,
+  AppState,
   DeviceEventEmitter,
   Platform,
   ScrollView,
 } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { aUser, renderApp } from '../support/renderApp';
+import { watchConnection } from '../../src/reducers/watchConnection';
+import { aUser, moveAppTo, renderApp } from '../support/renderApp';
 
 jest.mock('../../src/navigations/areas/more', () => require('./sampleArea'));
 
@@ -80,6 +82,17 @@ test('a screen reader reaches a dropdown’s options', async () => {
   );
   await send();
   expect(server.requestsTo('PATCH /me')[0].body.city).toBe('TO');
+});
+
+test('screens that Android rebuilds over the old store know that they are on show', async () => {
+  const { store } = await openForm();
+  await moveAppTo('background');
+  AppState.currentState = 'active';
+  await act(async () => {
+    const stop = store.dispatch(watchConnection());
+    stop();
+  });
+  expect(store.getState().api.config.focused).toBe(true);
 });
 
 test('the first launch in Expo Go opens Welcome too', async () => {
