@@ -140,7 +140,12 @@ export function UnderVerdict({
 }): ReactElement {
   return (
     <View style={styles.fill}>
-      <View aria-hidden={Boolean(verdict)} style={styles.fill}>
+      {/* Were it flattened while not hidden, each verdict would detach the camera. */}
+      <View
+        collapsable={false}
+        aria-hidden={Boolean(verdict)}
+        style={styles.fill}
+      >
         {children}
       </View>
       {verdict}
