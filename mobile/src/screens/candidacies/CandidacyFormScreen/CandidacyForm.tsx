@@ -7,7 +7,7 @@ import {
 } from '@arengo/contract/candidacies';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View, type ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useMovementQuery } from '../../../api/movement.api';
 import {
   DiscardGuard,
@@ -58,9 +58,7 @@ export function CandidacyForm({
   const showFirstFault = useEffectEvent(() => {
     const first = submissionSchema.keyof().options.find((name) => errors[name]);
     const y = first && tops.current[first];
-    if (!first || y === undefined) return;
-    scroll.current?.scrollTo({ y });
-    AccessibilityInfo.announceForAccessibility(errors[first]?.message ?? '');
+    if (y !== undefined) scroll.current?.scrollTo({ y });
   });
   useEffect(() => showFirstFault(), [submitCount]);
 
