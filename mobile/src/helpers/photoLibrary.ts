@@ -19,8 +19,9 @@ export function discardCopy(uri: string): void {
   if (copy.exists) copy.delete();
 }
 
-export function forgetPickedPictures(): void {
-  for (const name of ['ImageManipulator', 'DocumentPicker']) {
+/** Those picked, and those shown: Android keeps these in `image_cache` even when told `no-store`. */
+export function forgetPictures(): void {
+  for (const name of ['ImageManipulator', 'DocumentPicker', 'image_cache']) {
     const copies = new Directory(Paths.cache, name);
     if (copies.exists) copies.delete();
   }

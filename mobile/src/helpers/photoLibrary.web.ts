@@ -4,4 +4,4 @@ export function discardCopy(uri: string): void {
   URL.revokeObjectURL(uri);
 }
 
-export function forgetPickedPictures(): void {}
+export function forgetPictures(): void {}

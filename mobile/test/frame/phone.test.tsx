@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
 import { createURL, getInitialURL } from 'expo-linking';
 import {
   AccessibilityInfo,
@@ -8,6 +9,7 @@ import {
   ScrollView,
 } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { signedOut } from '../../src/reducers/session.reducer';
 import { watchConnection } from '../../src/reducers/watchConnection';
 import { aUser, moveAppTo, renderApp } from '../support/renderApp';
 
@@ -93,6 +95,15 @@ test('screens that Android rebuilds over the old store know that they are on sho
     stop();
   });
   expect(store.getState().api.config.focused).toBe(true);
+});
+
+test('sign-out removes the pictures that Android has kept', async () => {
+  const { store } = await openForm();
+  const pictures = new Directory(Paths.cache, 'image_cache');
+  pictures.create();
+  expect(pictures.exists).toBe(true);
+  await act(async () => store.dispatch(signedOut({ reason: 'chosen' })));
+  expect(pictures.exists).toBe(false);
 });
 
 test('the first launch in Expo Go opens Welcome too', async () => {
