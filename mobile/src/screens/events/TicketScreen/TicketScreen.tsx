@@ -1,7 +1,7 @@
 import type { Ticket } from '@arengo/contract/tickets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { QueryView, Screen, Skeleton } from '../../../components';
 import { useBrightScreen } from '../../../hooks/useBrightScreen';
 import type { ScreenProps } from '../../../navigations/params';
@@ -16,6 +16,9 @@ import { TicketActions } from './TicketActions';
 import { TicketPaper } from './TicketPaper';
 import { useCheckInSignal } from './useCheckInSignal';
 import { useTicket } from './useTicket';
+
+// Below this height, anything above the ticket would push its code out of view.
+const TALL_SCREEN = 760;
 
 export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
   const { t } = useTranslation();
@@ -42,11 +45,14 @@ function ShownTicket({ ticket }: { ticket: Ticket }): ReactElement {
   const isAhead = holdsSeat(ticket, now) && !hasEnded(ticket.event, now);
   useBrightScreen(isAhead && isIssued(ticket));
   useCheckInSignal(ticket.status);
+  const isTall = useWindowDimensions().height >= TALL_SCREEN;
+  const offer = <PermissionOffer ticket={ticket} now={now} />;
 
   return (
     <View style={styles.column}>
-      <PermissionOffer ticket={ticket} now={now} />
+      {isTall && offer}
       <TicketPaper ticket={ticket} now={now} />
+      {!isTall && offer}
       {ticket.status === 'checked_in' && ticket.checked_in_at ? (
         <CheckedInPanel at={ticket.checked_in_at} />
       ) : null}
