@@ -1,11 +1,14 @@
 import type { Ticket } from '@arengo/contract/tickets';
 import { SECOND } from '@arengo/contract/time';
+import { useEffect } from 'react';
+import { baseApi } from '../../../api/baseApi';
 import { receivedAtOf } from '../../../api/receivedAtOf';
 import { useTicketQuery } from '../../../api/tickets.api';
 import { useIsOnline } from '../../../hooks/useConnection';
 import { useIsOnShow } from '../../../hooks/useIsOnShow';
 import { useMyTickets } from '../../../hooks/useMyTickets';
 import type { ShownQuery } from '../../../hooks/useShownQuery';
+import { useAppDispatch } from '../../../hooks/useStore';
 import { awaitsRefund } from '../../../utils/tickets';
 
 const POLL_INTERVAL = 4 * SECOND;
@@ -31,6 +34,13 @@ export function useTicket(id: string): ShownQuery<Ticket> {
     { params: { id } },
     { pollingInterval: isWatching ? POLL_INTERVAL : 0 },
   );
+  // With event notices off, nothing else tells the event's own screen.
+  const dispatch = useAppDispatch();
+  const isCalledOff = listed?.event.status === 'cancelled';
+  useEffect(() => {
+    if (isCalledOff) dispatch(baseApi.util.invalidateTags(['Event']));
+  }, [dispatch, isCalledOff]);
+
   // Offline the ticket's own request fails before the saved list has been read.
   if (!listed)
     return { ...query, isFetching: query.isFetching || mine.query.isFetching };
