@@ -24,3 +24,16 @@ export const regionSchema = z.enum([
   'Estero',
 ]);
 export type Region = z.infer<typeof regionSchema>;
+
+const lettersOf = (name: string): string =>
+  name.toLowerCase().replace(/[\s'’-]/g, '');
+
+/** Several names have two spellings in use, such as "Friuli Venezia Giulia". */
+export const typedRegionSchema = z.preprocess(
+  (typed: Region) =>
+    regionSchema.options.find(
+      (region) =>
+        typeof typed === 'string' && lettersOf(region) === lettersOf(typed),
+    ) ?? typed,
+  regionSchema,
+);

@@ -3,7 +3,7 @@ import {
   idParams,
   pageQuery,
   pageSchema,
-  regionSchema,
+  typedRegionSchema,
 } from '../core';
 import { eventSchema, eventTypeSchema } from './event';
 
@@ -14,7 +14,7 @@ export const listEvents = defineEndpoint({
   access: 'open',
   query: pageQuery.extend({
     type: eventTypeSchema.optional(),
-    region: regionSchema.optional(),
+    region: typedRegionSchema.optional(),
   }),
   reply: pageSchema(eventSchema),
 });

@@ -5,7 +5,7 @@ import {
   instantSchema,
   lineSchema,
   proseSchema,
-  regionSchema,
+  typedRegionSchema,
 } from '../core';
 
 export const eventTypeSchema = z.enum([
@@ -24,7 +24,7 @@ export const eventFieldsSchema = z.object({
   description: proseSchema(0, 10_000),
   venue: lineSchema(1, 140),
   city: lineSchema(1, 80),
-  region: regionSchema,
+  region: typedRegionSchema,
   lat: z.number().min(-90).max(90).nullable(),
   lng: z.number().min(-180).max(180).nullable(),
   starts_at: instantSchema,

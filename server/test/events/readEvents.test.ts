@@ -20,6 +20,7 @@ test('a visitor pages through the coming events, soonest first', async () => {
 test.each([
   ['type=initiative', ['Genova', 'Asti']],
   ['region=Piemonte', ['Torino', 'Asti']],
+  ['region=+emilia+romagna', ['Bologna']],
   ['type=initiative&region=Piemonte', ['Asti']],
 ])('%s narrows the list', async (filter, expected) => {
   expect(cities(await listed(`/events?${filter}`))).toEqual(expected);
@@ -49,4 +50,13 @@ test('an event stays listed until it ends, and then is among the editor’s past
   expect((await listed('/events'))[0].id).not.toBe(id);
   expect((await listed('/admin/events?when=past', editor))[0].id).toBe(id);
   expect((await stack.visitor.get(`/events/${id}`)).status).toBe(200);
+});
+
+test.each([
+  ['Valle d’Aosta', "Valle d'Aosta"],
+  ['Friuli Venezia Giulia', 'Friuli-Venezia Giulia'],
+])('an event in %s is filed under the listed name', async (typed, region) => {
+  expect(await publishEvent(stack, { region: typed })).toMatchObject({
+    region,
+  });
 });
