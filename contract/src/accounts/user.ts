@@ -31,6 +31,8 @@ export const userSchema = z.object({
   usual_reminders: z.array(reminderSchema),
   quiet_hours: z.boolean(),
   created_at: instantSchema,
+  /** Always null: deleting an account erases it. */
+  deleted_at: instantSchema.nullish().meta({ default: null }),
 });
 export type User = z.infer<typeof userSchema>;
 

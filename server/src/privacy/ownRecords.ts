@@ -85,7 +85,9 @@ export function ownRecords(
 
   // prettier-ignore
   return {
-    user: rows(users, their(users.id), userSchema.keyof().options),
+    user: rows(users, their(users.id),
+      userSchema.omit({ deleted_at: true }).keyof().options,
+      { deleted_at: sql`null` }),
     consents: rows(consents, their(consents.user_id),
       ['at', 'kind', 'granted', 'notice_version']),
     sessions: rows(sessions, their(sessions.user_id),

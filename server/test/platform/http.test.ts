@@ -11,6 +11,7 @@ test('a reply holds only the fields that its schema declares', async () => {
   expect(me).toMatchObject({
     id: person.user.id,
     phone: null,
+    deleted_at: null,
     created_at: expect.stringMatching(/^2031-05-04T.*Z$/),
   });
   expect(JSON.stringify(me)).not.toContain('secret');
