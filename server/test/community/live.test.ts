@@ -6,7 +6,9 @@ import {
   startThread,
 } from '@arengo/test/community';
 import { ok, stackForSuite } from '@arengo/test/vitest';
+import { once } from 'node:events';
 import { beforeEach, expect, test } from 'vitest';
+import { WebSocket } from 'ws';
 
 const stack = stackForSuite();
 let author, reader, thread;
@@ -35,6 +37,16 @@ test('a reader hears a reply come, be hidden, return and be deleted', async () =
   await hears(created);
   await ok(author.delete(`/replies/${posted.id}`));
   await hears(hidden);
+});
+
+test('the bearer header opens a socket too, if its session is valid', async () => {
+  const connect = (token) =>
+    new WebSocket(`${stack.url}/ws/threads/${thread.id}`, {
+      headers: { authorization: `Bearer ${token}` },
+    });
+  const [first] = await once(connect(reader.token), 'message');
+  expect(JSON.parse(first)).toEqual({ type: 'ready' });
+  expect((await once(connect('made-up'), 'close'))[0]).toBe(4401);
 });
 
 test('a block holds on a socket that is already open', async () => {

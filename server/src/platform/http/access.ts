@@ -4,6 +4,7 @@ import {
   type Access,
   type Role,
 } from '@arengo/contract/core';
+import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 
@@ -23,6 +24,10 @@ export type Authenticate = (
 
 /** Published to when a session ends or its person's roles change, so that its sockets check again. */
 export const callerTopic = (userId: string): string => `caller:${userId}`;
+
+export function bearerToken({ headers }: FastifyRequest): string | undefined {
+  return /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+}
 
 export function admit(
   caller: Caller | undefined,

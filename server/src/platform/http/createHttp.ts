@@ -11,7 +11,7 @@ import Fastify, {
 import type { Context } from '../context';
 import { VERSION } from '../paths';
 import { Refusal } from '../refusal';
-import { admit, type Authenticate, type Caller } from './access';
+import { admit, bearerToken, type Authenticate, type Caller } from './access';
 import { withErrorResponse } from './describe';
 import { sendError } from './errors';
 import type { Route } from './route';
@@ -88,9 +88,7 @@ export function createHttp(
     // However a route was added, it is closed unless it says otherwise.
     const { access = 'signed_in', url } = request.routeOptions.config;
     if (access === 'open' || request.is404) return;
-    const token = /^Bearer (\S+)$/i.exec(
-      request.headers.authorization ?? '',
-    )?.[1];
+    const token = bearerToken(request);
     request.caller = admit(
       token ? await authenticate(context, token) : undefined,
       url,

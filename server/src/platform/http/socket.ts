@@ -13,7 +13,7 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import { LIVE_GAP } from '../live';
 import { Refusal } from '../refusal';
-import { admit, callerTopic, type Caller } from './access';
+import { admit, bearerToken, callerTopic, type Caller } from './access';
 import { asRefusal } from './errors';
 import { parsePart } from './parse';
 import type { Route, Sendable } from './route';
@@ -52,7 +52,7 @@ export function socketRoute<S extends SocketEndpoint>(
   open: (context: Context, connection: Connection<S>) => void | Promise<void>,
 ): Route {
   return (http, context) =>
-    // Open to upgrade only: the session comes in the first message.
+    // Open to upgrade only: a browser can't set a header, so its session comes in the first message.
     http.get(
       endpoint.path,
       { websocket: true, config: { access: 'open' }, schema: { hide: true } },
@@ -89,7 +89,7 @@ export function socketRoute<S extends SocketEndpoint>(
           socket.once('close', () => clearInterval(timer));
         };
 
-        const greeting = readGreeting(socket);
+        const greeting = bearerToken(request) ?? readGreeting(socket);
         const checkSession = async (): Promise<Caller> =>
           admit(
             await http.authenticate(context, await greeting),
