@@ -3,6 +3,7 @@ export * from './fields';
 export * from './fileNameOf';
 export * from './issues';
 export * from './language';
+export * from './mark';
 export * from './paging';
 export * from './paragraphs';
 export * from './problems';

@@ -1,19 +1,7 @@
+import { MARK } from '@arengo/contract/core';
 import { Box } from '@mui/material';
 import type { ReactElement } from 'react';
 import { colors } from '../theme/tokens';
-
-const SEATS = [
-  { radius: 25, count: 5 },
-  { radius: 43, count: 8 },
-].flatMap(({ radius, count }) =>
-  Array.from({ length: count }, (_, seat) => {
-    const angle = (Math.PI * seat) / (count - 1);
-    return {
-      cx: 50 + radius * Math.cos(angle),
-      cy: 50 - radius * Math.sin(angle),
-    };
-  }),
-);
 
 interface MarkProps {
   width: number | string;
@@ -27,16 +15,16 @@ export function Mark({
 }: MarkProps): ReactElement {
   return (
     <svg
-      viewBox="0 0 100 61"
+      viewBox={`0 0 ${MARK.width} ${MARK.height}`}
       width={width}
       fill="currentColor"
       style={{ flexShrink: 0 }}
       aria-hidden
     >
-      {SEATS.map((seat, index) => (
-        <circle key={index} {...seat} r={6.2} />
+      {MARK.seats.map((seat, index) => (
+        <circle key={index} {...seat} />
       ))}
-      <circle cx={50} cy={50} r={10.5} fill={speaker} />
+      <circle {...MARK.speaker} fill={speaker} />
     </svg>
   );
 }

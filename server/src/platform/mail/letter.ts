@@ -1,4 +1,4 @@
-import type { Language } from '@arengo/contract/core';
+import { MARK, type Dot, type Language } from '@arengo/contract/core';
 import escapeHtml from 'escape-html';
 
 /** A part of an e-mail. A plain string is a paragraph. All of it is text, never markup. */
@@ -21,6 +21,17 @@ export interface Letter {
 
 const PRIMARY = '#1D1283';
 const MUTED = '#6B6B76';
+const MARK_SCALE = 0.42;
+
+const px = (length: number): string => `${(length * MARK_SCALE).toFixed(1)}px`;
+const disc = ({ cx, cy, r }: Dot, color: string): string =>
+  `radial-gradient(circle at ${px(cx)} ${px(cy)},${color} ${px(r - 1)},transparent ${px(r + 1)})`;
+const DISCS = [
+  ...MARK.seats.map((seat) => disc(seat, '#FFF')),
+  disc(MARK.speaker, '#E20062'),
+];
+// Mail programs drop SVG, and list a picture as an attachment. One that has no gradients shows the name alone.
+const MARK_HTML = `<span style="float:left;width:${px(MARK.width)};height:${px(MARK.height)};margin-right:12px;background-image:${DISCS.join()}"></span>`;
 
 const html = (text: string): string =>
   escapeHtml(text).replaceAll('\n', '<br>');
@@ -83,7 +94,7 @@ export function letterHtml({
 <html lang="${language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><meta name="color-scheme" content="light only"><title>${escapeHtml(heading)}</title></head>
 <body style="margin:0;padding:16px;background:#F7F7F7;color:#333333;font:16px/1.5 Figtree,'Segoe UI',Helvetica,Arial,sans-serif;overflow-wrap:anywhere">
 <div style="max-width:520px;margin:0 auto">
-<div style="padding:18px 24px;border-radius:20px 20px 0 0;background:${PRIMARY};color:#FFFFFF;font-size:20px;font-weight:700"><span aria-hidden="true" style="color:#E20062">●</span> ${html(from)}</div>
+<div style="padding:18px 24px;border-radius:20px 20px 0 0;background:${PRIMARY};color:#FFFFFF;font-size:20px;font-weight:700">${MARK_HTML}${html(from)}</div>
 <div style="padding:24px;border-radius:0 0 20px 20px;background:#FFFFFF">
 <h1 style="margin:0;color:${PRIMARY};font-size:26px;line-height:1.2">${html(heading)}</h1>
 ${blocks.map((block) => `<div style="margin-top:16px">${blockHtml(block)}</div>`).join('\n')}
