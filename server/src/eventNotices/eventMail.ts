@@ -21,7 +21,7 @@ const TEXTS = {
     when: 'When',
     where: 'Where',
     footnote:
-      'You get this e-mail because event notifications are on in the app’s settings.',
+      'You get this email because event notifications are on in the app’s settings.',
   },
   it: {
     when: 'Quando',

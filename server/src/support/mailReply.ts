@@ -8,7 +8,7 @@ const TEXTS = {
     heading: 'We have answered your request',
     button: 'Open the request',
     footnote:
-      'To write back, open Support in the app. A reply to this e-mail is not added to your request.',
+      'To write back, open Support in the app. A reply to this email is not added to your request.',
   },
   it: {
     heading: 'Abbiamo risposto alla tua richiesta',

@@ -68,7 +68,7 @@ test('the booking e-mail has a code that reads as the ticket’s, with its refer
     ada.ticket.qr_token,
   );
   expect(mail.text).toContain(
-    `Ada Prova · ${ada.ticket.id.slice(-6).toUpperCase()}`,
+    `Ada Prova\n${ada.ticket.id.slice(-6).toUpperCase()}`,
   );
   expect(mail.text).toContain('Quando: gio 13 marzo, 18:00–20:00');
 });

@@ -44,7 +44,7 @@ export const ticketBooked = defineHolderNotice({
       whenAndWhere(facts, told),
       {
         imageCid: QR_CID,
-        caption: `${fullName(holder)} · ${ticketReference(ticket.id)}`,
+        caption: `${fullName(holder)}\n${ticketReference(ticket.id)}`,
       },
       TEXTS[language].atTheDoor,
     ]);

@@ -33,8 +33,12 @@ const DISCS = [
 // Mail programs drop SVG, and list a picture as an attachment. One that has no gradients shows the name alone.
 const MARK_HTML = `<span style="float:left;width:${px(MARK.width)};height:${px(MARK.height)};margin-right:12px;background-image:${DISCS.join()}"></span>`;
 
+const TIME_SPAN = /\d\d:\d\d–\d\d:\d\d/g;
+
 const html = (text: string): string =>
-  escapeHtml(text).replaceAll('\n', '<br>');
+  escapeHtml(text)
+    .replaceAll('\n', '<br>')
+    .replace(TIME_SPAN, '<span style="white-space:nowrap">$&</span>');
 
 function blockHtml(block: Block): string {
   if (typeof block === 'string') return html(block);
