@@ -124,8 +124,8 @@ test('an admin finds a person, records their fee, corrects and revokes, and the 
 
   await choose(page, 'Audit log');
   await expect(rowWith(page, 'Ada Prova')).toHaveText([
-    /Exported a listMembers · 2027$/,
-    /Lifted a revocationNiccolò/,
+    /Exported a listMembers · 2027Ada/,
+    /Lifted a revocationAda ProvaNiccolò/,
     /Revoked a membership/,
     /Corrected detailsTax code/,
     /Recorded a fee2027 · €20.00/,

@@ -8,16 +8,42 @@ import {
 } from '@mui/material';
 import type { MouseEvent, ReactElement, ReactNode } from 'react';
 import { useNavigate } from 'react-router-dom';
-import { colors } from '../theme/tokens';
+import { ON_PHONE, colors } from '../theme/tokens';
 import { Card } from './Panel';
+
+const PHONE_PLACES = {
+  stacked: { gridColumn: 1 },
+  beside: { gridColumn: 2, pl: 1.5, maxWidth: 180, textAlign: 'right' },
+  named: {
+    gridColumn: 1,
+    '&::before': { content: 'attr(data-heading) ": "', color: colors.muted },
+  },
+};
+
+const STACKED_TABLE = {
+  thead: { display: 'none' },
+  tr: {
+    display: 'grid',
+    gridTemplateColumns: 'minmax(0, 1fr) auto',
+    gridAutoFlow: 'dense',
+    alignItems: 'center',
+    rowGap: 0.75,
+    px: 2,
+    py: 1.5,
+  },
+  'tr + tr': { borderTop: `1px solid ${colors.divider}` },
+  'td:empty': { display: 'none' },
+};
 
 export interface Column<Item> {
   heading: string;
   cell(item: Item): ReactNode;
   align?: 'right';
   width?: number;
-  /** Left out on a narrow screen. */
+  /** Left out on a narrow screen, unless it has a place on the phone. */
   minor?: boolean;
+  /** There a row's cells stack, and one may stand beside the rest or after its heading. */
+  onPhone?: keyof typeof PHONE_PLACES;
 }
 
 interface DataTableProps<Item> {
@@ -28,12 +54,25 @@ interface DataTableProps<Item> {
   linkOf?(item: NoInfer<Item>): string;
 }
 
-function cellProps({ align, width, minor }: Column<never>): TableCellProps {
+function cellProps({
+  align,
+  width,
+  minor,
+  onPhone,
+}: Column<never>): TableCellProps {
   return {
     align,
     sx: {
       width,
       display: minor ? { xs: 'none', md: 'table-cell' } : undefined,
+      [ON_PHONE]: {
+        display: minor && !onPhone ? 'none' : 'block',
+        width: 'auto',
+        p: 0,
+        border: 0,
+        overflowWrap: 'anywhere',
+        ...PHONE_PLACES[onPhone ?? 'stacked'],
+      },
     },
   };
 }
@@ -51,7 +90,7 @@ export function DataTable<Item extends { id: string | number }>({
   }
   return (
     <Card sx={{ overflowX: 'auto' }}>
-      <Table aria-label={label}>
+      <Table aria-label={label} sx={{ [ON_PHONE]: STACKED_TABLE }}>
         <TableHead>
           <TableRow>
             {columns.map((column) => (
@@ -75,7 +114,11 @@ export function DataTable<Item extends { id: string | number }>({
               onClick={(click) => linkOf && follow(click, linkOf(item))}
             >
               {columns.map((column) => (
-                <TableCell key={column.heading} {...cellProps(column)}>
+                <TableCell
+                  key={column.heading}
+                  data-heading={column.heading}
+                  {...cellProps(column)}
+                >
                   {column.cell(item)}
                 </TableCell>
               ))}

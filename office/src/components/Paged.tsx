@@ -5,7 +5,7 @@ import { commonTexts } from '../i18n/commonTexts';
 import { useTexts } from '../i18n/language';
 import { Callout } from './Callout';
 import { Card } from './Panel';
-import { ErrorState, LoadingState } from './states';
+import { ErrorState, LoadingState, NoMatch } from './states';
 
 /** Presses itself when it scrolls into view. */
 function ShowMore({ isFetching, loadMore }: PagedList<unknown>): ReactElement {
@@ -34,6 +34,8 @@ function ShowMore({ isFetching, loadMore }: PagedList<unknown>): ReactElement {
 
 interface PagedProps<Item> {
   list: PagedList<Item>;
+  /** What was searched for, so that no match is not taken for an empty list. */
+  searched?: string;
   empty: ReactNode;
   children(items: Item[]): ReactNode;
 }
@@ -41,6 +43,7 @@ interface PagedProps<Item> {
 /** A list that grows as it scrolls, with its loading, empty and error states. */
 export function Paged<Item>({
   list,
+  searched,
   empty,
   children,
 }: PagedProps<Item>): ReactElement {
@@ -54,7 +57,11 @@ export function Paged<Item>({
     );
   return (
     <Stack spacing={2}>
-      {items.length > 0 ? children(items) : <Card>{empty}</Card>}
+      {items.length > 0 ? (
+        children(items)
+      ) : (
+        <Card>{searched ? <NoMatch /> : empty}</Card>
+      )}
       {error && (
         <Callout
           tone="bad"

@@ -42,8 +42,8 @@ export function SearchBox({
       startAdornment={<IoSearchOutline size={22} aria-hidden />}
       inputProps={{ 'aria-label': label, maxLength: LONGEST_SEARCH }}
       sx={{
-        flex: '1 1 220px',
-        maxWidth: 340,
+        flex: '1 1 190px',
+        maxWidth: { sm: 340 },
         ml: 'auto',
         height: TOUCH_TARGET,
       }}

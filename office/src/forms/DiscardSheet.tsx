@@ -1,6 +1,6 @@
 import { Button, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
-import { Row } from '../components/Row';
+import { ButtonRow } from '../components/ButtonRow';
 import { Sheet } from '../components/Sheet';
 import { commonTexts } from '../i18n/commonTexts';
 import { useTexts } from '../i18n/language';
@@ -16,12 +16,12 @@ export function DiscardSheet({
   return (
     <Sheet title={t.leaveTitle} onClose={onStay}>
       <Typography>{t.leaveHint}</Typography>
-      <Row justify="flex-end" wrap>
+      <ButtonRow>
         <Button variant="text" color="error" onClick={onDiscard}>
           {t.leave}
         </Button>
         <Button onClick={onStay}>{t.stay}</Button>
-      </Row>
+      </ButtonRow>
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { Button, Stack } from '@mui/material';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 import { Callout } from '../components/Callout';
-import { Row } from '../components/Row';
+import { ButtonRow } from '../components/ButtonRow';
 import { commonTexts } from '../i18n/commonTexts';
 import { useTexts } from '../i18n/language';
 import { showFailure, type SchemaForm } from './useSchemaForm';
@@ -75,7 +75,7 @@ export function FormButtons({
   return (
     <Stack spacing={1.5}>
       {errors.root && <Callout tone="bad">{errors.root.message}</Callout>}
-      <Row justify="flex-end" wrap>
+      <ButtonRow>
         {children}
         <Button
           type="submit"
@@ -85,7 +85,7 @@ export function FormButtons({
         >
           {submit}
         </Button>
-      </Row>
+      </ButtonRow>
     </Stack>
   );
 }

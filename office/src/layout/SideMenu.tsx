@@ -55,7 +55,7 @@ export function SideMenu({ onChoose }: { onChoose(): void }): ReactElement {
   const { me } = useOffice();
   const may = useMay();
   return (
-    <Stack spacing={1} sx={{ flex: 1, p: 1.5 }}>
+    <Stack component="header" spacing={1} sx={{ flex: 1, p: 1.5 }}>
       <Box sx={{ px: 1.5, py: 2 }}>
         <Wordmark />
       </Box>

@@ -3,7 +3,7 @@ import { Button } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { flushSync } from 'react-dom';
-import { Row } from '../components/Row';
+import { ButtonRow } from '../components/ButtonRow';
 import { Sheet } from '../components/Sheet';
 import { commonTexts } from '../i18n/commonTexts';
 import { useTexts } from '../i18n/language';
@@ -45,14 +45,14 @@ export function ReviewSheet({
     <Sheet title={title} onClose={() => isPending || onClose()}>
       {children}
       <NoticeSample notice={review.notice} />
-      <Row justify="flex-end" wrap>
+      <ButtonRow>
         <Button color="secondary" disabled={isPending} onClick={onClose}>
           {t.stay}
         </Button>
         <Button loading={isPending} onClick={() => mutate()}>
           {confirm}
         </Button>
-      </Row>
+      </ButtonRow>
     </Sheet>
   );
 }

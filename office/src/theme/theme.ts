@@ -1,5 +1,12 @@
 import { createTheme, type TypographyStyle } from '@mui/material';
-import { TOUCH_TARGET, colors, fontSizes, radii, tones } from './tokens';
+import {
+  ON_PHONE,
+  TOUCH_TARGET,
+  colors,
+  fontSizes,
+  radii,
+  tones,
+} from './tokens';
 
 const heading = (fontSize: string, fontWeight = 700): TypographyStyle => ({
   fontSize,
@@ -146,6 +153,15 @@ export const theme = createTheme({
     MuiDialog: {
       styleOverrides: {
         paper: { borderRadius: radii.sheet },
+        paperFullWidth: {
+          [ON_PHONE]: {
+            alignSelf: 'flex-end',
+            width: '100%',
+            margin: 0,
+            borderBottomLeftRadius: 0,
+            borderBottomRightRadius: 0,
+          },
+        },
         paperFullScreen: { borderRadius: 0 },
       },
     },

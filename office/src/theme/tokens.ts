@@ -49,3 +49,5 @@ export const radii = {
 
 export const cardShadow = '0 1px 3px rgba(29, 18, 131, 0.07)';
 export const TOUCH_TARGET = 44;
+
+export const ON_PHONE = '@media (max-width: 599.95px)';

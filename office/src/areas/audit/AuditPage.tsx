@@ -38,8 +38,6 @@ export function AuditPage(): ReactElement {
     );
 
   const columns: Column<AuditEntry>[] = [
-    { heading: t.when, cell: ({ at }) => format.instant(at, 'fullTime') },
-    { heading: t.who, cell: ({ actor }) => nameOf(actor) },
     {
       heading: t.what,
       cell: ({ action, details }) => (
@@ -49,11 +47,14 @@ export function AuditPage(): ReactElement {
         </>
       ),
     },
+    { heading: t.who, onPhone: 'named', cell: ({ actor }) => nameOf(actor) },
     {
       heading: t.whose,
+      onPhone: 'named',
       cell: ({ action, subject }) =>
         !ABOUT_NOBODY.includes(action) && nameOf(subject),
     },
+    { heading: t.when, cell: ({ at }) => format.instant(at, 'fullTime') },
   ];
 
   return (

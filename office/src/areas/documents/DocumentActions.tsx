@@ -5,10 +5,10 @@ import {
   updateDocument,
   type PublishedDocument,
 } from '@arengo/contract/documents';
+import { Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { call } from '../../api/client';
 import { useWrite } from '../../api/hooks';
-import { Row } from '../../components/Row';
 import { SheetButton } from '../../components/Sheet';
 import { ConfirmSheet, FormSheet } from '../../forms/FormSheet';
 import { useSharedEdit } from '../../forms/useSharedEdit';
@@ -58,7 +58,11 @@ export function DocumentActions({ document }: DocumentProps): ReactElement {
   const write = useWrite();
   const { id, title, year } = document;
   return (
-    <Row justify="flex-end" spacing={0.5} wrap>
+    <Stack
+      direction={{ sm: 'row' }}
+      spacing={0.5}
+      sx={{ justifyContent: 'flex-end' }}
+    >
       <SheetButton
         size="small"
         sheet={(close) => <EditSheet document={document} onClose={close} />}
@@ -83,6 +87,6 @@ export function DocumentActions({ document }: DocumentProps): ReactElement {
       >
         {t.remove}
       </SheetButton>
-    </Row>
+    </Stack>
   );
 }

@@ -70,6 +70,7 @@ export function DocumentsPage(): ReactElement {
               },
               {
                 heading: t.actions,
+                onPhone: 'beside',
                 align: 'right',
                 cell: (document) => <DocumentActions document={document} />,
               },

@@ -18,7 +18,7 @@ import { Paged } from '../../components/Paged';
 import { PersonName } from '../../components/PersonName';
 import { Row } from '../../components/Row';
 import { SearchBox, useSearch } from '../../components/SearchBox';
-import { EmptyState, NoMatch } from '../../components/states';
+import { EmptyState } from '../../components/states';
 import { commonTexts } from '../../i18n/commonTexts';
 import { useTexts } from '../../i18n/language';
 import { useFormat } from '../../layout/OfficeContext';
@@ -59,7 +59,11 @@ export function Attendees({ event }: EventProps): ReactElement {
         <PersonName id={attendee.user_id} name={fullName(attendee)} />
       ),
     },
-    { heading: t.ticket, cell: ({ id }) => ticketReference(id) },
+    {
+      heading: t.ticket,
+      onPhone: 'named',
+      cell: ({ id }) => ticketReference(id),
+    },
     {
       heading: t.bookedOn,
       minor: true,
@@ -68,6 +72,7 @@ export function Attendees({ event }: EventProps): ReactElement {
     },
     {
       heading: common.status,
+      onPhone: 'beside',
       cell: ({ status, checked_in_at }) => (
         <Badge tone={TONES[status]}>
           {names.ticket[status]}
@@ -92,16 +97,13 @@ export function Attendees({ event }: EventProps): ReactElement {
       </Row>
       <Paged
         list={list}
+        searched={search.text}
         empty={
-          search.text ? (
-            <NoMatch />
-          ) : (
-            <EmptyState
-              icon={IoTicketOutline}
-              title={t.noAttendees}
-              hint={t.noAttendeesHint}
-            />
-          )
+          <EmptyState
+            icon={IoTicketOutline}
+            title={t.noAttendees}
+            hint={t.noAttendeesHint}
+          />
         }
       >
         {(attendees) => (

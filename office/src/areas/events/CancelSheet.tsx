@@ -1,9 +1,8 @@
 import { cancelEvent, previewCancellation } from '@arengo/contract/events';
-import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { IoCashOutline } from 'react-icons/io5';
-import { useRead, useWrite } from '../../api/hooks';
+import { useWrite } from '../../api/hooks';
 import { Loaded } from '../../components/states';
 import { TwoLines } from '../../components/TwoLines';
 import { TextField } from '../../forms/fields';
@@ -14,6 +13,7 @@ import { useTexts } from '../../i18n/language';
 import { useFormat } from '../../layout/OfficeContext';
 import { NoticeSample } from '../../notices/NoticeSample';
 import { eventTexts } from './texts';
+import { useDraftPreview } from './useDraftPreview';
 
 export function CancelSheet({
   id,
@@ -26,15 +26,13 @@ export function CancelSheet({
   const format = useFormat();
   const write = useWrite();
   const form = useSchemaForm(cancelEvent.body.required(), { reason: '' });
-  const draft = {
-    reason: useSettled(useWatch({ control: form.control, name: 'reason' })),
-  };
-  const canBeSent = cancelEvent.body.safeParse(draft).success;
-  const preview = useRead(
-    previewCancellation,
-    { params: { id }, body: draft },
-    { enabled: canBeSent, placeholderData: keepPreviousData },
+  const reason = useSettled(
+    useWatch({ control: form.control, name: 'reason' }),
   );
+  const preview = useDraftPreview(previewCancellation, {
+    params: { id },
+    body: { reason },
+  });
   return (
     <FormSheet
       title={t.cancelTitle}
@@ -54,7 +52,7 @@ export function CancelSheet({
         optional
         autoFocus
       />
-      {canBeSent && (
+      {preview && (
         <Loaded query={preview} rows={2}>
           {({ notice, refunds, refund_cents }) => (
             <>

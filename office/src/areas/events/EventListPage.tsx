@@ -9,7 +9,7 @@ import { Page } from '../../components/Page';
 import { Paged } from '../../components/Paged';
 import { Row } from '../../components/Row';
 import { SearchBox, useSearch } from '../../components/SearchBox';
-import { EmptyState, NoMatch } from '../../components/states';
+import { EmptyState } from '../../components/states';
 import { useTexts } from '../../i18n/language';
 import { EventTable } from './EventTable';
 import { eventTexts } from './texts';
@@ -49,7 +49,8 @@ export function EventListPage(): ReactElement {
       </Row>
       <Paged
         list={list}
-        empty={search.text ? <NoMatch /> : <NoEvents when={when.value} />}
+        searched={search.text}
+        empty={<NoEvents when={when.value} />}
       >
         {(events) => <EventTable events={events} />}
       </Paged>

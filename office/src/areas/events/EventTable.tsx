@@ -1,5 +1,5 @@
 import type { EditedEvent } from '@arengo/contract/events';
-import { Stack, Typography } from '@mui/material';
+import { Box, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { DataTable } from '../../components/DataTable';
 import { Row } from '../../components/Row';
@@ -7,7 +7,7 @@ import { TextLink } from '../../components/TextLink';
 import { TwoLines } from '../../components/TwoLines';
 import { useTexts } from '../../i18n/language';
 import { useFormat, useThisYear } from '../../layout/OfficeContext';
-import { colors, fontSizes, radii, tones } from '../../theme/tokens';
+import { ON_PHONE, colors, fontSizes, radii, tones } from '../../theme/tokens';
 import {
   EventBadges,
   EventFill,
@@ -76,12 +76,15 @@ export function EventTable({
         {
           heading: t.seats,
           width: 200,
-          cell: (event) =>
-            event.status === 'cancelled' ? (
-              t.wasCancelled
-            ) : (
-              <EventFill event={event} />
-            ),
+          cell: (event) => (
+            <Box sx={{ [ON_PHONE]: { pl: 9 } }}>
+              {event.status === 'cancelled' ? (
+                t.wasCancelled
+              ) : (
+                <EventFill event={event} />
+              )}
+            </Box>
+          ),
         },
       ]}
     />

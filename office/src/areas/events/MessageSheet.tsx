@@ -1,8 +1,7 @@
 import { messageHolders, previewMessage } from '@arengo/contract/events';
-import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useRead, useWrite } from '../../api/hooks';
+import { useWrite } from '../../api/hooks';
 import { Loaded } from '../../components/states';
 import { TextField } from '../../forms/fields';
 import { FormSheet } from '../../forms/FormSheet';
@@ -11,6 +10,7 @@ import { useSettled } from '../../forms/useSettled';
 import { useTexts } from '../../i18n/language';
 import { NoticeSample } from '../../notices/NoticeSample';
 import { eventTexts } from './texts';
+import { useDraftPreview } from './useDraftPreview';
 
 export function MessageSheet({
   id,
@@ -22,15 +22,11 @@ export function MessageSheet({
   const t = useTexts(eventTexts);
   const write = useWrite();
   const form = useSchemaForm(messageHolders.body, { body: '' });
-  const draft = {
-    body: useSettled(useWatch({ control: form.control, name: 'body' })),
-  };
-  const canBeSent = messageHolders.body.safeParse(draft).success;
-  const preview = useRead(
-    previewMessage,
-    { params: { id }, body: draft },
-    { enabled: canBeSent, placeholderData: keepPreviousData },
-  );
+  const body = useSettled(useWatch({ control: form.control, name: 'body' }));
+  const preview = useDraftPreview(previewMessage, {
+    params: { id },
+    body: { body },
+  });
   return (
     <FormSheet
       title={t.write}
@@ -42,7 +38,7 @@ export function MessageSheet({
       onClose={onClose}
     >
       <TextField name="body" label={t.message} rows={3} autoFocus />
-      {canBeSent && (
+      {preview && (
         <Loaded query={preview} rows={2}>
           {({ notice }) => <NoticeSample notice={notice} />}
         </Loaded>

@@ -33,7 +33,7 @@ export const eventTexts = defineTexts({
     was: (before: string) => `Before: ${before}`,
 
     newEvent: 'New event',
-    editEvent: 'Edit event',
+    editEvent: 'Edit the event',
     editHint: 'Ticket holders are told if the time or the place changes.',
     what: 'What',
     title: 'Title',
@@ -147,7 +147,7 @@ export const eventTexts = defineTexts({
     was: (before) => `Prima: ${before}`,
 
     newEvent: 'Nuovo evento',
-    editEvent: 'Modifica evento',
+    editEvent: 'Modifica l’evento',
     editHint:
       'Se cambiano l’orario o il luogo, chi ha un biglietto riceve un avviso.',
     what: 'Cosa',

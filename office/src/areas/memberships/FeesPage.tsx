@@ -99,10 +99,15 @@ function FeeTable({ fees }: { fees: Fee[] }): ReactElement {
       label={t.fees}
       items={rows}
       columns={[
-        { heading: t.fromYear, cell: ({ year }) => <b>{year}</b> },
+        {
+          heading: t.fromYear,
+          onPhone: 'named',
+          cell: ({ year }) => <b>{year}</b>,
+        },
         { heading: common.status, cell: badge },
         {
           heading: t.fee,
+          onPhone: 'beside',
           align: 'right',
           cell: (fee) => <b>{format.money(fee.fee_cents)}</b>,
         },

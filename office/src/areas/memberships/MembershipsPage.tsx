@@ -48,7 +48,11 @@ export function MembershipsPage(): ReactElement {
       heading: t.member,
       cell: (held) => <PersonName id={held.user_id} name={fullName(held)} />,
     },
-    { heading: t.card, cell: (held) => spacedCardNumber(held.card_number) },
+    {
+      heading: t.card,
+      onPhone: 'named',
+      cell: (held) => spacedCardNumber(held.card_number),
+    },
     {
       heading: t.paidOn,
       minor: true,
@@ -56,10 +60,12 @@ export function MembershipsPage(): ReactElement {
     },
     {
       heading: common.status,
+      onPhone: 'beside',
       cell: (held) => <StandingBadge membership={held} />,
     },
     {
       heading: t.fee,
+      onPhone: 'beside',
       align: 'right',
       cell: (held) => format.money(held.fee_cents),
     },

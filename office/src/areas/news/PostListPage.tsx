@@ -15,7 +15,7 @@ import { Page } from '../../components/Page';
 import { Paged } from '../../components/Paged';
 import { Row } from '../../components/Row';
 import { SearchBox, useSearch } from '../../components/SearchBox';
-import { EmptyState, NoMatch } from '../../components/states';
+import { EmptyState } from '../../components/states';
 import { TextLink } from '../../components/TextLink';
 import { TwoLines } from '../../components/TwoLines';
 import { useTexts } from '../../i18n/language';
@@ -44,17 +44,18 @@ function PostTable({ posts }: { posts: EditedPost[] }): ReactElement {
                   {t.categories[post.category]}
                 </Typography>
                 <TwoLines
-                  main={<TextLink to={postLink(post)}>{post.title}</TextLink>}
+                  main={
+                    <>
+                      <TextLink to={postLink(post)}>{post.title}</TextLink>{' '}
+                      {post.important && (
+                        <Badge tone="info">{t.important}</Badge>
+                      )}
+                    </>
+                  }
                 />
               </div>
             </Row>
           ),
-        },
-        {
-          heading: t.notification,
-          minor: true,
-          cell: (post) =>
-            post.important && <Badge tone="info">{t.important}</Badge>,
         },
         {
           heading: t.date,
@@ -91,21 +92,18 @@ export function PostListPage(): ReactElement {
       }
     >
       <Row wrap>
-        <Chips choice={show} names={{ all: t.all, ...t.categories }} />
+        <Chips choice={show} names={t.show} />
         <SearchBox label={t.search} search={search} />
       </Row>
       <Paged
         list={list}
+        searched={search.text}
         empty={
-          search.text ? (
-            <NoMatch />
-          ) : (
-            <EmptyState
-              icon={IoNewspaperOutline}
-              title={t.none}
-              hint={t.noneHint}
-            />
-          )
+          <EmptyState
+            icon={IoNewspaperOutline}
+            title={t.none}
+            hint={t.noneHint}
+          />
         }
       >
         {(posts) => <PostTable posts={posts} />}

@@ -6,7 +6,13 @@ export const newsTexts = defineTexts({
     newPost: 'New post',
     editPost: 'Edit the post',
     search: 'Search by title',
-    all: 'All',
+    show: {
+      all: 'All',
+      news: 'News',
+      statement: 'Statements',
+      speech: 'Speeches',
+      position: 'Positions',
+    },
     categories: {
       news: 'News',
       statement: 'Statement',
@@ -54,7 +60,13 @@ export const newsTexts = defineTexts({
     newPost: 'Nuovo articolo',
     editPost: 'Modifica l’articolo',
     search: 'Cerca per titolo',
-    all: 'Tutti',
+    show: {
+      all: 'Tutti',
+      news: 'Notizie',
+      statement: 'Comunicati',
+      speech: 'Interventi',
+      position: 'Posizioni',
+    },
     categories: {
       news: 'Notizia',
       statement: 'Comunicato',
@@ -87,7 +99,7 @@ export const newsTexts = defineTexts({
     countsGone:
       'È partita troppo tempo fa: i conteggi non sono più conservati.',
     preview: 'Nell’app',
-    review: 'Controlla e pubblica',
+    review: 'Rivedi e pubblica',
     publishTitle: 'Pubblicare questo articolo?',
     publish: 'Pubblica',
     publishAndNotify: 'Pubblica e avvisa',

@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { Loaded } from '../../components/states';
 import { useTexts } from '../../i18n/language';
 import { useFormat } from '../../layout/OfficeContext';
-import { colors, fontSizes, tones } from '../../theme/tokens';
+import { ON_PHONE, colors, fontSizes, tones } from '../../theme/tokens';
 import { overviewTexts } from './texts';
 
 const CHART_HEIGHT = 132;
@@ -104,9 +104,13 @@ function MonthlyBars({ this_year, last_year }: MemberCounts): ReactElement {
               </Stack>
               <Typography
                 variant="caption"
-                align="center"
-                noWrap
-                sx={{ mt: 0.5, color: colors.muted }}
+                sx={{
+                  display: 'flex',
+                  justifyContent: 'center',
+                  mt: 0.5,
+                  color: colors.muted,
+                  [ON_PHONE]: { visibility: month % 2 ? 'hidden' : 'visible' },
+                }}
               >
                 {format.day(monthOf(this_year.year), 'monthShort')}
               </Typography>

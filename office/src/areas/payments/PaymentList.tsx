@@ -79,16 +79,10 @@ export function PaymentList(
   const columns: Column<ListedPayment>[] = [
     {
       heading: t.date,
+      onPhone: 'stacked',
       minor: true,
-      width: 124,
-      cell: ({ created_at }) => (
-        <>
-          {format.instant(created_at, 'fullShort')}
-          <Typography variant="body2" color="textSecondary">
-            {format.instant(created_at, 'time')}
-          </Typography>
-        </>
-      ),
+      width: 170,
+      cell: ({ created_at }) => format.instant(created_at, 'fullTime'),
     },
     ...(query.user_id ? [] : [payer]),
     {
@@ -104,9 +98,14 @@ export function PaymentList(
         </>
       ),
     },
-    { heading: common.status, cell: (payment) => <Status payment={payment} /> },
+    {
+      heading: common.status,
+      onPhone: 'beside',
+      cell: (payment) => <Status payment={payment} />,
+    },
     {
       heading: t.amount,
+      onPhone: 'beside',
       align: 'right',
       cell: (payment) => <b>{format.money(payment.amount_cents)}</b>,
     },

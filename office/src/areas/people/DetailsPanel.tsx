@@ -38,9 +38,12 @@ export function DetailsPanel({ person }: { person: Person }): ReactElement {
         component="dl"
         sx={{
           display: 'grid',
-          gridTemplateColumns: 'auto minmax(0, 1fr)',
+          gridTemplateColumns: {
+            xs: '96px minmax(0, 1fr)',
+            sm: 'auto minmax(0, 1fr)',
+          },
           alignItems: 'baseline',
-          gap: '14px 24px',
+          gap: { xs: '14px 12px', sm: '14px 24px' },
           m: 0,
         }}
       >

@@ -1,7 +1,7 @@
 import { fullName } from '@arengo/contract/accounts';
 import { spacedCardNumber } from '@arengo/contract/membership';
 import { listPeople, type ListedPerson } from '@arengo/contract/people';
-import { Typography } from '@mui/material';
+import { Box, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { IoPeopleOutline } from 'react-icons/io5';
 import { usePagedList } from '../../api/hooks';
@@ -14,10 +14,10 @@ import { Paged } from '../../components/Paged';
 import { PersonName, personLink } from '../../components/PersonName';
 import { Row } from '../../components/Row';
 import { SearchBox, useSearch } from '../../components/SearchBox';
-import { EmptyState, NoMatch } from '../../components/states';
+import { EmptyState } from '../../components/states';
 import { TwoLines } from '../../components/TwoLines';
 import { useTexts } from '../../i18n/language';
-import { colors } from '../../theme/tokens';
+import { ON_PHONE, colors } from '../../theme/tokens';
 import { StandingBadge } from '../memberships/StandingBadge';
 import { RoleBadges } from './RolesPanel';
 import { peopleTexts } from './texts';
@@ -72,7 +72,14 @@ export function PeoplePage(): ReactElement {
   const columns: Column<ListedPerson>[] = [
     { heading: t.person, cell: (person) => <Who person={person} /> },
     { heading: t.fields.city, minor: true, cell: ({ city }) => city },
-    { heading: t.card, cell: ({ card }) => <CardCell card={card} /> },
+    {
+      heading: t.card,
+      cell: ({ card }) => (
+        <Box sx={{ [ON_PHONE]: { pl: 6.5 } }}>
+          <CardCell card={card} />
+        </Box>
+      ),
+    },
     {
       heading: t.roles,
       minor: true,
@@ -90,16 +97,13 @@ export function PeoplePage(): ReactElement {
       </Row>
       <Paged
         list={list}
+        searched={search.text}
         empty={
-          search.text ? (
-            <NoMatch />
-          ) : (
-            <EmptyState
-              icon={IoPeopleOutline}
-              title={t.nobody}
-              hint={t.nobodyHint}
-            />
-          )
+          <EmptyState
+            icon={IoPeopleOutline}
+            title={t.nobody}
+            hint={t.nobodyHint}
+          />
         }
       >
         {(people) => (

@@ -8,7 +8,6 @@ import { Columns } from '../../components/Columns';
 import { Hero } from '../../components/Hero';
 import { Page } from '../../components/Page';
 import { PersonName } from '../../components/PersonName';
-import { Row } from '../../components/Row';
 import { Loaded } from '../../components/states';
 import { useTexts } from '../../i18n/language';
 import { useIdInAddress } from '../area';
@@ -37,12 +36,13 @@ function PersonRecord({ person }: { person: Person }): ReactElement {
     >
       {person.same_tax_code.length > 0 && (
         <Callout tone="warn" title={t.sharedTitle}>
-          <Row spacing={1} wrap>
-            {t.sharedHint}
-            {person.same_tax_code.map((other) => (
-              <PersonName key={other.id} id={other.id} name={fullName(other)} />
-            ))}
-          </Row>
+          {t.sharedHint}
+          {person.same_tax_code.map((other, index) => (
+            <span key={other.id}>
+              {index > 0 ? ', ' : ' '}
+              <PersonName id={other.id} name={fullName(other)} />
+            </span>
+          ))}
         </Callout>
       )}
       <Columns shares={[6, 5]} from="md">

@@ -76,6 +76,7 @@ export function DeskPage(): ReactElement {
               },
               {
                 heading: t.when,
+                onPhone: 'stacked',
                 minor: true,
                 width: 190,
                 cell: ({ last_message_at }) =>
