@@ -6,6 +6,7 @@ import { wallClock } from './zone';
 const DATE_STYLES = {
   time: 'HH:mm',
   weekday: 'ddd',
+  weekdayLong: 'dddd',
   weekdayTime: 'ddd HH:mm',
   dayNumber: 'D',
   month: 'MMMM',

@@ -42,7 +42,7 @@ export function SearchBox({
       startAdornment={<IoSearchOutline size={22} aria-hidden />}
       inputProps={{ 'aria-label': label, maxLength: LONGEST_SEARCH }}
       sx={{
-        flex: '1 1 190px',
+        flex: '1 1 220px',
         maxWidth: { sm: 340 },
         ml: 'auto',
         height: TOUCH_TARGET,

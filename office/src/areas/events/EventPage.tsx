@@ -58,7 +58,7 @@ function Facts({ event }: EventProps): ReactElement {
         detail={
           time
             ? t.was(time.was)
-            : format.instant(event.starts_at, 'weekdayDateLong')
+            : format.instant(event.starts_at, 'weekdayLong')
         }
       />
       <TwoLines

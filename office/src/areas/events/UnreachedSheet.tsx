@@ -7,6 +7,7 @@ import { Button, Link, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { usePagedList } from '../../api/hooks';
+import { ButtonRow } from '../../components/ButtonRow';
 import { DataTable } from '../../components/DataTable';
 import { Paged } from '../../components/Paged';
 import { Sheet } from '../../components/Sheet';
@@ -72,13 +73,11 @@ export function UnreachedSheet({
           </>
         )}
       </Paged>
-      <Button
-        color="secondary"
-        onClick={onClose}
-        sx={{ alignSelf: 'flex-end' }}
-      >
-        {common.goBack}
-      </Button>
+      <ButtonRow>
+        <Button color="secondary" onClick={onClose}>
+          {common.goBack}
+        </Button>
+      </ButtonRow>
     </Sheet>
   );
 }

@@ -47,7 +47,10 @@ function Status({ payment }: { payment: ListedPayment }): ReactElement {
     else notify(t.stillFailing, { type: 'error' });
   }
   return (
-    <Stack spacing={0.75} sx={{ maxWidth: 240, alignItems: 'flex-start' }}>
+    <Stack
+      spacing={0.75}
+      sx={{ maxWidth: 240, alignItems: 'flex-start', textAlign: 'left' }}
+    >
       <Badge tone="bad">{t.refundFailed}</Badge>
       <Typography variant="body2" color="textSecondary">
         {t.technicalDetail} <span lang="en">{payment.refund_error}</span>

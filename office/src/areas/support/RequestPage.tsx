@@ -1,3 +1,4 @@
+import { fullName } from '@arengo/contract/accounts';
 import { getDeskTicket, type DeskTicket } from '@arengo/contract/support';
 import { Box, Button, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
@@ -32,9 +33,6 @@ const SIDES = {
   },
 };
 
-const nameOf = ({ person }: DeskTicket): string =>
-  `${person.first_name} ${person.last_name}`;
-
 function Messages({ ticket }: { ticket: DeskTicket }): ReactElement {
   const t = useTexts(supportTexts);
   const format = useFormat();
@@ -53,7 +51,10 @@ function Messages({ ticket }: { ticket: DeskTicket }): ReactElement {
           }}
         >
           <Typography variant="caption" sx={{ color: colors.accentText }}>
-            {`${author_role === 'team' ? t.team : nameOf(ticket)} · ${format.instant(at, 'fullTime')}`}
+            {author_role === 'team' ? t.team : fullName(ticket.person)} ·{' '}
+            <Box component="span" sx={{ whiteSpace: 'nowrap' }}>
+              {format.instant(at, 'fullTime')}
+            </Box>
           </Typography>
           <Typography sx={{ mt: 0.5, whiteSpace: 'pre-wrap' }}>
             {body}
@@ -74,7 +75,10 @@ export function RequestPage(): ReactElement {
           title={t.area}
           back={{ to: '/support', label: t.area }}
           header={
-            <Hero kicker={t.topics[ticket.topic]} title={nameOf(ticket)}>
+            <Hero
+              kicker={t.topics[ticket.topic]}
+              title={fullName(ticket.person)}
+            >
               <Row spacing={1} wrap>
                 <Badge tone={TONES[ticket.status]}>
                   {t.statuses[ticket.status]}
