@@ -26,7 +26,7 @@ const STACKED_TABLE = {
     display: 'grid',
     gridTemplateColumns: 'minmax(0, 1fr) auto',
     gridAutoFlow: 'dense',
-    alignItems: 'baseline',
+    alignItems: 'start',
     rowGap: 0.75,
     px: 2,
     py: 1.5,

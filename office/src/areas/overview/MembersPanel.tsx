@@ -49,12 +49,15 @@ function Figure({
 }
 
 function MonthlyBars({ this_year, last_year }: MemberCounts): ReactElement {
+  const t = useTexts(overviewTexts);
   const format = useFormat();
   const years = [
     { ...last_year, look: LAST_YEAR },
     { ...this_year, look: THIS_YEAR },
   ];
-  const most = Math.max(1, ...years.flatMap(({ by_month }) => by_month));
+  const most = Math.max(...years.flatMap(({ by_month }) => by_month));
+  if (most === 0)
+    return <Typography color="textSecondary">{t.noMembers}</Typography>;
   return (
     <Stack direction="row">
       {last_year.by_month.map((_, month) => {
@@ -155,7 +158,7 @@ export function MembersPanel(): ReactElement {
                   label={t.paidFor(counts.this_year.year + 1)}
                 />
               )}
-              <Figure count={counts.people} label={t.accounts} />
+              <Figure count={counts.people} label={t.accounts(counts.people)} />
             </Row>
             <MonthlyBars {...counts} />
           </>
