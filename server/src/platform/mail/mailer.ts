@@ -27,6 +27,8 @@ export function createMailer(
 ): Mailer {
   const transport = createTransport({
     url: settings.SMTP_URL,
+    // Or smtp:// would give the password in the clear to a server that offers no STARTTLS.
+    requireTLS: new URL(settings.SMTP_URL).password !== '',
     pool: true,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
