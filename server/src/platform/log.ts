@@ -26,6 +26,8 @@ function describeError(thrown: unknown): object {
       query: thrown.query,
       code,
       constraint,
+      // With no code it is the driver's own fault, such as a timeout, which quotes no value.
+      cause: code ? undefined : describeError(thrown.cause),
       frames,
     };
   }

@@ -1,5 +1,6 @@
 import { createLog } from '@arengo/server/platform/log';
 import { stackForSuite } from '@arengo/test/vitest';
+import { DrizzleQueryError } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
 const stack = stackForSuite();
@@ -33,4 +34,15 @@ test('a refused e-mail is logged without its address', async () => {
   );
   expect(logged).toContain('was refused');
   expect(logged).not.toContain('giulia');
+});
+
+test('a query that never reached the database is logged with the reason', async () => {
+  const timeout = new Error('timeout exceeded when trying to connect');
+  const logged = await logOf(
+    Promise.reject(
+      new DrizzleQueryError('select $1', ['ZZZTST57C54H501Y'], timeout),
+    ),
+  );
+  expect(logged).toContain('timeout exceeded');
+  expect(logged).not.toContain('ZZZTST');
 });
