@@ -1,5 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
 import { check } from './commands/check';
 import { makeAdmin } from './commands/makeAdmin';
 import { reasonOf } from './commands/reasonOf';
@@ -7,9 +9,17 @@ import { serve } from './commands/serve';
 import { VERSION } from './platform/paths';
 import { readSettings, type Settings } from './platform/settings';
 
+/** Windows editors begin a file with a byte order mark, and PowerShell writes UTF-16. */
+function readSettingsFile(file: string): object {
+  const bytes = readFileSync(file);
+  const encoding = bytes[0] === 0xff ? 'utf-16le' : 'utf-8';
+  return parseEnv(new TextDecoder(encoding).decode(bytes));
+}
+
 function settings(): Settings {
   const file = program.opts<{ settings?: string }>().settings;
-  if (file) process.loadEnvFile(file);
+  if (file)
+    Object.assign(process.env, { ...readSettingsFile(file), ...process.env });
   return readSettings(process.env);
 }
 

@@ -21,19 +21,42 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function isProxyList(list: string): boolean {
+  return list
+    .split(',')
+    .every((entry) => proxyAddress.safeParse(entry.trim()).success);
+}
+
+/** `docker run --env-file` passes a value on with its quotes. */
+function unquote(value = ''): string {
+  return value.trim().replace(/^(["'])(.*)\1$/s, '$2');
+}
+
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
-    error: 'must start with smtps:// or smtp://',
+    error:
+      'must start with smtps:// or smtp://; in a password, write # as %23, / as %2F and ? as %3F',
   }),
   MAIL_FROM: z.string().includes('@', { error: 'must hold an e-mail address' }),
-  PUBLIC_URL: webAddress,
+  PUBLIC_URL: webAddress.refine(
+    (url) => !/\/\/.*[/?#]/.test(url),
+    'must have no path: Arengo needs a domain or subdomain of its own',
+  ),
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(1, 65_535).default(4000),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      isProxyList,
+      'must be the proxy’s address, such as 127.0.0.1, or several with commas',
+    )
+    .optional(),
   FILES_DIR: z.string().default('files'),
   DATABASE_CONNECTIONS: wholeNumber(2, 500).default(16),
   TIME_ZONE: z
@@ -108,7 +131,7 @@ export class SettingsError extends Error {
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.fromEntries(
     Object.entries(environment)
-      .map(([name, value]) => [name, value?.trim()] as const)
+      .map(([name, value]) => [name, unquote(value)] as const)
       .filter(([, value]) => value),
   );
   const parsed = settingsSchema.safeParse(given);

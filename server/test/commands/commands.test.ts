@@ -1,3 +1,5 @@
+import { connectDatabase } from '@arengo/server/platform/database/connection';
+import { readSettings } from '@arengo/server/platform/settings';
 import {
   newInstall,
   openForBusiness,
@@ -37,6 +39,22 @@ test('missing and wrong settings are all named, with no stack trace', async () =
   expect(output).not.toMatch(STACK_FRAME);
 });
 
+test.each(['utf8', 'utf16le'])(
+  'a settings file that Windows saved as %s is read, under the environment',
+  async (encoding) => {
+    const file = path.join(await scratchFolder(), 'arengo.env');
+    await writeFile(
+      file,
+      '\ufeffMAIL_FROM=us@example.org\r\nPUBLIC_URL=https://app.example.org\r\nPORT=eighty\r\n',
+      encoding,
+    );
+    const { output } = await runArengo(['serve', '--settings', file], {
+      PORT: '80',
+    });
+    expect(output.match(/[A-Z_]{4,}/g)).toEqual(['DATABASE_URL', 'SMTP_URL']);
+  },
+);
+
 describe.runIf(onPostgres)('on PostgreSQL', () => {
   const stack = stackForSuite();
 
@@ -52,6 +70,25 @@ describe.runIf(onPostgres)('on PostgreSQL', () => {
       clientFor(second.url, member.token).get('/me/tickets'),
     );
     expect(items).toMatchObject([{ status: 'checked_in' }]);
+  });
+
+  test('migrations that begin at the same instant take turns', async () => {
+    const settings = readSettings((await newInstall()).environment);
+    const outcomes = await Promise.allSettled(
+      Array.from({ length: 4 }, () => {
+        const database = connectDatabase(settings, stack.context.log);
+        return database.migrate().finally(database.close);
+      }),
+    );
+    expect(outcomes.map(({ status }) => status)).not.toContain('rejected');
+  });
+
+  test('a port in use ends `serve` with one line that says so', async () => {
+    const { code, output } = await runArengo(['serve'], stack.environment);
+    expect([code, output]).toEqual([
+      1,
+      expect.stringMatching(/^.*already in use.*\n$/),
+    ]);
   });
 
   test('`admin` promotes an existing person, however the address is typed', async () => {

@@ -44,3 +44,31 @@ test('every missing or wrong setting is named at once', () => {
     expect(read).toThrow(fault);
   }
 });
+
+test('quotes that a container passes on are not part of a value', () => {
+  const mailFrom = (MAIL_FROM) =>
+    readSettings({ ...SAMPLE, MAIL_FROM }).MAIL_FROM;
+  expect(mailFrom('"Us <us@example.org>"')).toBe('Us <us@example.org>');
+  expect(mailFrom('"Us, all" <us@example.org>')).toBe(
+    '"Us, all" <us@example.org>',
+  );
+});
+
+test.each([
+  ['TRUST_PROXY', 'true', 'must be the proxy’s address'],
+  ['TRUST_PROXY', '1', 'must be the proxy’s address'],
+  ['PUBLIC_URL', 'https://example.org/arengo', 'must have no path'],
+  ['PUBLIC_URL', 'https://app.example.org/app/', 'must have no path'],
+  ['SMTP_URL', 'smtps://user:pa#ss@mail.example.org', '.*%23'],
+])('%s=%s is refused with its cause', (name, value, cause) => {
+  expect(() => readSettings({ ...SAMPLE, [name]: value })).toThrow(
+    new RegExp(`${name} ${cause}`),
+  );
+});
+
+test('several proxies, and ranges of them, can be trusted', () => {
+  const TRUST_PROXY = '127.0.0.1, ::1,10.0.0.0/8';
+  expect(readSettings({ ...SAMPLE, TRUST_PROXY })).toMatchObject({
+    TRUST_PROXY,
+  });
+});
