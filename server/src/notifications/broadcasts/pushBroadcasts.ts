@@ -1,5 +1,5 @@
 import type { Localized } from '@arengo/contract/core';
-import { inArray, lte, sql } from 'drizzle-orm';
+import { lte, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import type { Sweep } from '../../platform/sweeps';
@@ -13,21 +13,21 @@ import { readAnnouncement } from './announcement';
 import { pushRange } from './pushRange';
 
 // Few, so that the gateway's queue stays short and personal notices overtake.
-const RANGES_AT_ONCE = 2;
-const LANES = 3;
+const RANGES_AT_ONCE = 4;
 
-const claimRanges = prepared((db) =>
+const claimRange = prepared((db) =>
   db
     .update(broadcastRanges)
     .set({ due_at: sql`${sql.placeholder('until')}` })
+    .from(broadcasts)
     .where(
-      sql`ctid = any(array(
+      sql`${broadcasts.id} = ${broadcastRanges.broadcast_id} and ${broadcastRanges}.ctid = any(array(
         select ctid from ${broadcastRanges}
         where ${lte(broadcastRanges.due_at, sql.placeholder('now'))}
-        order by ${broadcastRanges.first_seq} limit ${RANGES_AT_ONCE} for update skip locked))`,
+        order by ${broadcastRanges.first_seq} limit 1 for update skip locked))`,
     )
-    .returning()
-    .prepare('claim_broadcast_ranges'),
+    .returning({ range: broadcastRanges, broadcast: broadcasts })
+    .prepare('claim_broadcast_range'),
 );
 
 async function readPushes(
@@ -49,33 +49,21 @@ const lane: Sweep = {
   async run(context) {
     const { db, clock } = context;
     const now = clock.now();
-    const ranges = await claimRanges(db).execute({
+    const [claimed] = await claimRange(db).execute({
       now,
       until: endOfClaim(now),
     });
-    if (ranges.length === 0) return 0;
-    const underWay = await db
-      .select()
-      .from(broadcasts)
-      .where(
-        inArray(
-          broadcasts.id,
-          ranges.map((range) => range.broadcast_id),
-        ),
-      );
-    for (const broadcast of underWay) {
-      const pushes = await readPushes(context, broadcast);
-      await Promise.all(
-        ranges
-          .filter((range) => range.broadcast_id === broadcast.id)
-          .map((range) => pushRange(context, range, pushes)),
-      );
-    }
-    return ranges.length;
+    if (!claimed) return 0;
+    const { range, broadcast } = claimed;
+    await pushRange(context, range, await readPushes(context, broadcast));
+    return 1;
   },
 };
 
 /** Side by side, so that one reads its people while another waits for the gateway. */
-export const pushBroadcasts: Sweep[] = Array.from({ length: LANES }, () => ({
-  ...lane,
-}));
+export const pushBroadcasts: Sweep[] = Array.from(
+  { length: RANGES_AT_ONCE },
+  () => ({
+    ...lane,
+  }),
+);

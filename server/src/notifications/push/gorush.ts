@@ -89,7 +89,7 @@ async function post(
     (url.protocol === 'https:' ? https : http)
       .request(url, options, resolve)
       .on('error', reject)
-      .end(JSON.stringify({ notifications })),
+      .end(Buffer.from(JSON.stringify({ notifications }))),
   );
   const reply = await text(response);
   if (response.statusCode !== expectedStatus)
