@@ -22,6 +22,8 @@ const TEXTS = {
 };
 
 const QR_CID = 'entry-code';
+// Rows repeat the one above, so PNG's filter 2 suits them. Trying all five would take most of the drawing's time.
+const QR_PNG = { scale: 8, rendererOpts: { deflateLevel: 9, filterType: 2 } };
 
 /**
  * It confirms the time and place that the holder knows. If the event has just
@@ -48,7 +50,7 @@ export const ticketBooked = defineHolderNotice({
       },
       TEXTS[language].atTheDoor,
     ]);
-    const content = await QRCode.toBuffer(ticket.qr_token, { scale: 8 });
+    const content = await QRCode.toBuffer(ticket.qr_token, QR_PNG);
     return {
       ...mail,
       attachments: [{ cid: QR_CID, filename: 'ticket.png', content }],
