@@ -14,7 +14,8 @@ import { recordAudit } from '../audit/recordAudit';
 import type { Context } from '../platform/context';
 import type { Caller } from '../platform/http/access';
 
-const ROWS_PER_READ = 2000;
+// Few enough to be freed by the next quick garbage collection.
+const ROWS_PER_READ = 500;
 
 /** Where the comma is the decimal mark, spreadsheets expect a semicolon between cells. */
 const DIALECTS: Localized<{

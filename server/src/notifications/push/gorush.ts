@@ -84,12 +84,12 @@ async function post(
     ...payload,
     tokens: devices.map(({ token }) => token),
   }));
-  // Not `fetch`, which costs a large broadcast much more time and memory.
+  // Not `fetch`, whose web streams would add to the garbage of a large broadcast.
   const response = await new Promise<http.IncomingMessage>((resolve, reject) =>
     (url.protocol === 'https:' ? https : http)
       .request(url, options, resolve)
       .on('error', reject)
-      .end(Buffer.from(JSON.stringify({ notifications }))),
+      .end(JSON.stringify({ notifications })),
   );
   const reply = await text(response);
   if (response.statusCode !== expectedStatus)
