@@ -100,6 +100,18 @@ test('a push that the gateway held up is dropped once a later reminder is due', 
   expect(await ada.pushes('event_reminder')).toHaveLength(1);
 });
 
+test('a push that the gateway held up is dropped once its place is wrong', async () => {
+  const event = await publish();
+  const ada = await holder(event);
+  stack.standIns.push.faults.queueIsFull = true;
+  await stack.moveClock(EVENING);
+  await editEvent(event, { venue: 'Sala Blu' });
+  stack.standIns.push.reset();
+  await stack.advance(10 * MINUTE);
+  expect(await ada.pushes('event_reminder')).toEqual([]);
+  expect(await ada.pushes('event_changed')).toHaveLength(1);
+});
+
 test('a postponed event reminds again, at its new times only', async () => {
   const event = await publish();
   const ada = await holder(event);
