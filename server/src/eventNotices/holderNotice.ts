@@ -9,6 +9,7 @@ import {
   type Message,
   type NoticeKind,
   type NoticeMail,
+  type Rewording,
   type Wording,
 } from '../notifications/kinds';
 import { notify } from '../notifications/notify';
@@ -36,6 +37,7 @@ interface HolderKind<Details> extends Pick<NoticeKind, 'name' | 'repeats'> {
   /** Asked before the inbox entry, and again before each try at a push or e-mail. */
   applies(facts: Facts<Details>): boolean;
   message(facts: Facts<Details>): Message<Details>;
+  reword?(facts: Facts<Details>): Rewording;
   mail?(context: Context, facts: Facts<Details> & Wording): Promise<NoticeMail>;
   /** Commits together with the inbox entries. */
   onSent?(context: Context, sent: Facts<Details>[]): Promise<void>;
@@ -92,11 +94,21 @@ async function readFacts<Details>(
   });
 }
 
+function withIds<Said extends Partial<Rewording>>(
+  { event, ticket }: Booking,
+  said: Said,
+): Said {
+  return {
+    ...said,
+    data: { event_id: event.id, ticket_id: ticket.id, ...said.data },
+  };
+}
+
 /** A kind on the events topic whose subject is a ticket. */
 export function defineHolderNotice<Details = null>(
   kind: HolderKind<Details>,
 ): NoticeKind<Details> {
-  const { name, repeats, applies, message, mail, onSent } = kind;
+  const { name, repeats, applies, message, reword, mail, onSent } = kind;
 
   async function readApplying(
     context: Context,
@@ -107,12 +119,6 @@ export function defineHolderNotice<Details = null>(
     );
   }
 
-  function withIds(facts: Facts<Details>): Message<Details> {
-    const composed = message(facts);
-    const ids = { event_id: facts.event.id, ticket_id: facts.ticket.id };
-    return { ...composed, data: { ...ids, ...composed.data } };
-  }
-
   return defineNotice<Details>({
     name,
     topic: 'events',
@@ -121,10 +127,16 @@ export function defineHolderNotice<Details = null>(
       const applying = await readApplying(context, batch);
       const sent = applying.filter((facts) => facts !== undefined);
       if (sent.length > 0) await onSent?.(context, sent);
-      return applying.map((facts) => facts && withIds(facts));
+      return applying.map((facts) => facts && withIds(facts, message(facts)));
     },
     stillTrue: async (context, batch) =>
       (await readApplying(context, batch)).map(Boolean),
+    reword:
+      reword &&
+      (async (context, batch) =>
+        (await readApplying(context, batch)).map(
+          (facts) => facts && withIds(facts, reword(facts)),
+        )),
     mail:
       mail &&
       (async (context, notice) => {

@@ -11,6 +11,7 @@ import type { Context } from '../platform/context';
 import type { Mail } from '../platform/mail/mailer';
 
 export type Wording = Pick<Notice, 'title' | 'body'>;
+export type Rewording = Wording & Pick<Notice, 'data'>;
 
 export interface Reader {
   language: Language;
@@ -71,6 +72,11 @@ export interface NoticeKind<Details = unknown> {
   ): Promise<(Message<Details> | undefined)[]>;
   /** Asked before every try at a push or e-mail, which may come hours after `compose`. */
   stillTrue?(context: Context, batch: Addressed<Details>[]): Promise<boolean[]>;
+  /** The push of one that is still true, where facts that it mentions in passing may have changed. */
+  reword?(
+    context: Context,
+    batch: Addressed<Details>[],
+  ): Promise<(Rewording | undefined)[]>;
   /** The e-mail that goes with the notice, made just before it is sent. */
   mail?(
     context: Context,

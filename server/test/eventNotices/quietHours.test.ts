@@ -2,7 +2,7 @@ import { MINUTE } from '@arengo/contract/time';
 import { book, callOff, editEvent, twoHoursFrom } from '@arengo/test/events';
 import { ok } from '@arengo/test/vitest';
 import { expect, test } from 'vitest';
-import { TOPIC_OFF, kinds, march, marchStack } from './march';
+import { TOPIC_OFF, bodies, kinds, march, marchStack } from './march';
 
 const { stack, publish, holder, listener } = marchStack();
 
@@ -92,6 +92,36 @@ test('of a night’s changes, the morning brings those that still hold', async (
   expect(
     pushes.map(({ data }) => data.now_place ?? data.now_time).sort(),
   ).toEqual(['19:00–21:00', 'Sala Rossa, Torino']);
+});
+
+const A_DAY_LATER = twoHoursFrom(march(14, '18:00'));
+
+test.each([
+  [
+    'names no time that has changed since',
+    [{ venue: 'Sala Blu' }, A_DAY_LATER],
+    'Sala Verde',
+  ],
+  [
+    'still tells of a new date after its place was corrected',
+    [{ ...A_DAY_LATER, venue: 'Sala Bul' }, { venue: 'Sala Blu' }],
+    'Sala Bul',
+  ],
+])('a held change %s', async (_case, edits, oldVenue) => {
+  const event = await publish();
+  const ada = await holder(event);
+  await stack.moveClock(NIGHT);
+  for (const edit of edits) {
+    await editEvent(event, edit);
+    await stack.advance(5 * MINUTE);
+  }
+  await stack.moveClock(MORNING);
+  expect(bodies(await ada.pushes('event_changed')).sort()).toEqual([
+    expect.stringContaining(
+      `Fri 14 March, 18:00. ${oldVenue}, Torino → Sala Blu`,
+    ),
+    expect.stringContaining('→ Fri 14 March, 18:00–20:00. Sala Blu, Torino.'),
+  ]);
 });
 
 test('no other kind waits', async () => {

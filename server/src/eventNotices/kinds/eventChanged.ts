@@ -79,14 +79,24 @@ export function wordChange(
   };
 }
 
-/** A later change of place doesn't outdate this one's new time, nor the other way round. */
-function isNews(facts: Facts<Sent>): boolean {
-  const { details, told, settled, event, format, now } = facts;
-  if (!details)
-    return hasMoved(told, timeAndPlaceOf(event)) && lastEnd(facts) > now;
-  const said = changesBetween(details.was, details.now, format);
+/** The old side of a sent change, less what a later one tells: a new place doesn't outdate its new time, nor the other way round. */
+function stillReplaced({
+  details,
+  settled,
+  format,
+}: Facts<Sent>): TimeAndPlace {
+  if (!details) return settled;
   const since = changesBetween(details.now, settled, format);
-  return !(said.time && since.time) && !(said.place && since.place);
+  const { starts_at, ends_at } = since.time ? settled : details.was;
+  const { venue, city } = since.place ? settled : details.was;
+  return { starts_at, ends_at, venue, city };
+}
+
+function isNews(facts: Facts<Sent>): boolean {
+  const { details, told, settled, event, now } = facts;
+  return details
+    ? hasMoved(stillReplaced(facts), settled)
+    : hasMoved(told, timeAndPlaceOf(event)) && lastEnd(facts) > now;
 }
 
 export const eventChanged = defineHolderNotice<Sent>({
@@ -106,6 +116,9 @@ export const eventChanged = defineHolderNotice<Sent>({
       staleAt: lastEnd(facts),
     };
   },
+
+  reword: (facts) =>
+    wordChange(facts.event.title, stillReplaced(facts), facts.settled, facts),
 
   async onSent({ db }, sent) {
     await db

@@ -3,7 +3,7 @@ import { users } from '../../accounts/tables';
 import { topicIsOn } from '../audience';
 import { devicesOfUser, endOfClaim, pushTo } from '../push/pushTo';
 import { notices } from '../tables';
-import { stageSweep, whichStillTrue } from './stage';
+import { addressed, stageSweep, whichStillTrue } from './stage';
 
 export const pushNotices = stageSweep({
   name: 'push notices',
@@ -27,13 +27,21 @@ export const pushNotices = stageSweep({
         devices: devicesOfUser,
       });
     const stillTrue = await whichStillTrue(context, kind, claimed);
+    const reworded = await kind.reword?.(
+      context,
+      claimed.map((row) => addressed(context, row)),
+    );
     const outcomes = await pushTo(
       context,
       claimed.map(({ notice, ...person }, index) => ({
         ...person,
         push:
           stillTrue[index] && !notice.read_at
-            ? { ...notice, stale_at: notice.stale_at ?? now }
+            ? {
+                ...notice,
+                ...reworded?.[index],
+                stale_at: notice.stale_at ?? now,
+              }
             : undefined,
         reached: notice.reached_devices,
         failures: notice.push_failures,
