@@ -13,7 +13,7 @@ import { Card } from './Panel';
 
 const PHONE_PLACES = {
   stacked: { gridColumn: 1 },
-  beside: { gridColumn: 2, pl: 1.5, maxWidth: 180, textAlign: 'right' },
+  beside: { gridColumn: 2, pl: 1.5, textAlign: 'right' },
   named: {
     gridColumn: 1,
     '&::before': { content: 'attr(data-heading) ": "', color: colors.muted },

@@ -47,10 +47,7 @@ function Status({ payment }: { payment: ListedPayment }): ReactElement {
     else notify(t.stillFailing, { type: 'error' });
   }
   return (
-    <Stack
-      spacing={0.75}
-      sx={{ maxWidth: 240, alignItems: 'flex-start', textAlign: 'left' }}
-    >
+    <Stack spacing={0.75} sx={{ maxWidth: 240, alignItems: 'flex-start' }}>
       <Badge tone="bad">{t.refundFailed}</Badge>
       <Typography variant="body2" color="textSecondary">
         {t.technicalDetail} <span lang="en">{payment.refund_error}</span>
@@ -101,11 +98,7 @@ export function PaymentList(
         </>
       ),
     },
-    {
-      heading: common.status,
-      onPhone: 'beside',
-      cell: (payment) => <Status payment={payment} />,
-    },
+    { heading: common.status, cell: (payment) => <Status payment={payment} /> },
     {
       heading: t.amount,
       onPhone: 'beside',
