@@ -64,6 +64,22 @@ test('a new install lists what to set first, until it is set', async ({
   await expect(panel(page, 'Set these first')).toBeHidden();
 });
 
+test('of two admins who set a year’s fee, the second is told and keeps what they typed', async ({
+  page,
+  stack,
+}) => {
+  const other = await stack.person({ roles: ['admin'] });
+  await openOfficeAs(page, stack, 'admin', 'memberships/fees');
+  await press(page, 'Set a fee');
+  await fillIn(page, { Fee: '15' });
+  await ok(other.put('/admin/fees/2027', { fee_cents: 3000 }));
+
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toContainText('Their version: 30.00');
+  await press(page, 'Save');
+  await expect(rowWith(page, '2027')).toContainText('In force€15.00');
+});
+
 test('an admin finds a person, records their fee, corrects and revokes, and the log shows it', async ({
   page,
   stack,

@@ -23,7 +23,10 @@ export const setFee = defineEndpoint({
   params: z.object({
     year: z.coerce.number<number>().pipe(membershipYearSchema),
   }),
-  body: feeSchema.pick({ fee_cents: true }),
+  body: feeSchema.pick({ fee_cents: true }).extend({
+    /** The year's own fee as this admin saw it, or null for none. It detects another admin's change. */
+    replaces_cents: feeSchema.shape.fee_cents.nullish(),
+  }),
   reply: feeSchema,
 });
 

@@ -1,3 +1,4 @@
+import { problems } from '@arengo/contract/core';
 import {
   lastDayOf,
   listFees,
@@ -49,11 +50,21 @@ export const listFeesRoute = route(listFees, async (context) => ({
 
 export const setFeeRoute = route(setFee, (context, { caller, params, body }) =>
   context.db.transaction(async (db) => {
-    const fee = { ...params, ...body };
-    await db
+    const { fee_cents, replaces_cents } = body;
+    const fee = { ...params, fee_cents };
+    const [saved] = await db
       .insert(membershipFees)
       .values(fee)
-      .onConflictDoUpdate({ target: membershipFees.year, set: body });
+      .onConflictDoUpdate({
+        target: membershipFees.year,
+        set: { fee_cents },
+        setWhere:
+          replaces_cents === undefined
+            ? undefined
+            : sql`${membershipFees.fee_cents} in (${replaces_cents}, ${fee_cents})`,
+      })
+      .returning();
+    if (!saved) throw new Refusal(problems.edited_meanwhile);
     // An unpaid membership must show what paying for it now would cost.
     await db
       .update(memberships)
