@@ -8,7 +8,7 @@ import { Button } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { useNotify } from 'react-admin';
 import { call } from '../api/client';
-import { ActionButton } from '../components/ActionButton';
+import { TaskButton } from '../components/TaskButton';
 import { Page } from '../components/Page';
 import { Row } from '../components/Row';
 import { TextField } from '../forms/fields';
@@ -67,14 +67,14 @@ export function CodeLinks({
   const notify = useNotify();
   return (
     <Row justify="center" spacing={0} wrap>
-      <ActionButton
+      <TaskButton
         variant="text"
         color="primary"
         size="small"
         run={() => onResend().then(() => notify(t.resent))}
       >
         {t.resend}
-      </ActionButton>
+      </TaskButton>
       <Button variant="text" size="small" onClick={onBack}>
         {t.backToSignIn}
       </Button>

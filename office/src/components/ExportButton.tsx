@@ -4,7 +4,7 @@ import { IoDownloadOutline } from 'react-icons/io5';
 import { download } from '../api/client';
 import { commonTexts } from '../i18n/commonTexts';
 import { useTexts } from '../i18n/language';
-import { ActionButton } from './ActionButton';
+import { TaskButton } from './TaskButton';
 
 interface ExportButtonProps<E extends Endpoint> {
   endpoint: E;
@@ -20,11 +20,11 @@ export function ExportButton<E extends Endpoint>({
 }: ExportButtonProps<E>): ReactElement {
   const t = useTexts(commonTexts);
   return (
-    <ActionButton
+    <TaskButton
       startIcon={<IoDownloadOutline aria-hidden />}
       run={() => download(endpoint, input, `${name}.csv`)}
     >
       {t.exportCsv}
-    </ActionButton>
+    </TaskButton>
   );
 }

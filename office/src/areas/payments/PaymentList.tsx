@@ -12,7 +12,7 @@ import type { ReactElement } from 'react';
 import { useNotify } from 'react-admin';
 import { IoCashOutline, IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { usePagedList, useWrite } from '../../api/hooks';
-import { ActionButton } from '../../components/ActionButton';
+import { TaskButton } from '../../components/TaskButton';
 import { Badge } from '../../components/Badge';
 import { DataTable, type Column } from '../../components/DataTable';
 import { Paged } from '../../components/Paged';
@@ -54,9 +54,9 @@ function Status({ payment }: { payment: ListedPayment }): ReactElement {
         <br />
         {t.reference(payment.id)}
       </Typography>
-      <ActionButton size="small" run={retry}>
+      <TaskButton size="small" run={retry}>
         {t.retry}
-      </ActionButton>
+      </TaskButton>
     </Stack>
   );
 }

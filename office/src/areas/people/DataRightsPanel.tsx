@@ -6,7 +6,7 @@ import { IoDownloadOutline } from 'react-icons/io5';
 import { useNavigate } from 'react-router-dom';
 import { download } from '../../api/client';
 import { useWrite } from '../../api/hooks';
-import { ActionButton } from '../../components/ActionButton';
+import { TaskButton } from '../../components/TaskButton';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { SheetButton } from '../../components/Sheet';
@@ -28,12 +28,12 @@ export function DataRightsPanel({ person }: { person: Person }): ReactElement {
   return (
     <Panel title={t.title} hint={t.hint}>
       <Row wrap>
-        <ActionButton
+        <TaskButton
           startIcon={<IoDownloadOutline aria-hidden />}
           run={() => download(exportPerson, input, `${person.username}.json`)}
         >
           {t.export}
-        </ActionButton>
+        </TaskButton>
         <SheetButton
           variant="outlined"
           color="error"

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useNotify } from 'react-admin';
 
 /** For an action that needs no question first: busy while it runs, and a toast if it fails. */
-export function ActionButton({
+export function TaskButton({
   run,
   ...look
 }: ButtonProps & { run(): Promise<unknown> }): ReactElement {
