@@ -72,7 +72,7 @@ export function showInPlaceOfPushes(
           Date.parse(notice.created_at) >= since &&
           user.notif_prefs[notice.topic] &&
           !(isQuiet && notice.quiet_hours === 'wait') &&
-          !isOutdated(notice, newestFirst.slice(0, place), tickets) &&
+          !isOutdated(notice, newestFirst.slice(0, place), tickets, told) &&
           // The phone's own schedule has that one.
           notice.kind !== 'event_reminder',
       );

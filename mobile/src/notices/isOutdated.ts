@@ -9,18 +9,25 @@ export function isOutdated(
   { kind, data }: Notice,
   later: Notice[],
   tickets: Ticket[],
+  told: string[],
 ): boolean {
   if (!FOR_HOLDERS.includes(kind)) return false;
-  return (
-    tickets.some(
-      (ticket) => ticket.id === data.ticket_id && !isIssued(ticket),
-    ) ||
-    later.some(
-      (other) =>
-        other.data.ticket_id === data.ticket_id &&
-        ['now_time', 'now_place'].some(
-          (part) => data[part] && other.data[part],
-        ),
-    )
+  if (
+    tickets.some((ticket) => ticket.id === data.ticket_id && !isIssued(ticket))
+  )
+    return true;
+
+  const overtaking = ['now_time', 'now_place']
+    .filter((part) => data[part])
+    .map((part) =>
+      later.find(
+        (other) => other.data.ticket_id === data.ticket_id && other.data[part],
+      ),
+    );
+  // Half of it may still be news. It is then shown, if what corrects the other half is yet to follow.
+  return overtaking.some(
+    (other) =>
+      other &&
+      (overtaking.every(Boolean) || other.read_at || told.includes(other.id)),
   );
 }

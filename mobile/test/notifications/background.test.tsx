@@ -119,6 +119,29 @@ test.each([
   },
 );
 
+test.each([
+  [null, ['New date and place', 'Corrected place']],
+  [MORNING, []],
+])(
+  'of a new date whose place was corrected (read at %s), the morning brings %j',
+  async (read_at, expected) => {
+    const { app, ticket, add } = await onDuty();
+    const kind = 'event_changed';
+    const ticket_id = ticket.id;
+    add('New date and place', {
+      kind,
+      data: { ticket_id, now_time: 'Fri 14 March', now_place: 'Sala Bul' },
+    });
+    add('Corrected place', {
+      kind,
+      read_at,
+      data: { ticket_id, now_place: 'Sala Blu' },
+    });
+    await runBackgroundTask(app, MORNING);
+    expect(shownTitles()).toEqual(expected);
+  },
+);
+
 test('it follows the pages to the soonest ticket', async () => {
   const { app, ticket } = await onDuty();
   const later = aTicket(anEvent({ starts_at: '2027-03-20T10:00:00.000Z' }));
