@@ -144,9 +144,11 @@ export class Model {
     const uselessFrom = Math.max(was.start, plan.start) + LENGTH;
     if (changed.length === 0 || !person.topicOn || now >= uselessFrom) return;
     ticket.told = plan;
+    const notice = `event_changed ${changed.map((fact) => `${was[fact]}>${plan[fact]}`).join(' ')}`;
+    person.held = person.held.filter((push) => push.notice !== notice);
     this.tell(
       person,
-      `event_changed ${changed.map((fact) => `${was[fact]}>${plan[fact]}`).join(' ')}`,
+      notice,
       Math.min(was.start, plan.start) - now > DAY,
       () =>
         person.ticket === ticket &&

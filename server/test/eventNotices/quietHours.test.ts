@@ -94,6 +94,20 @@ test('of a night’s changes, the morning brings those that still hold', async (
   ).toEqual(['19:00–21:00', 'Sala Rossa, Torino']);
 });
 
+test('a change made, undone and made again in one night is pushed once', async () => {
+  const event = await publish();
+  const ada = await holder(event);
+  await stack.moveClock(NIGHT);
+  for (const venue of ['Sala Blu', 'Sala Verde', 'Sala Blu']) {
+    await editEvent(event, { venue });
+    await stack.advance(5 * MINUTE);
+  }
+  await stack.moveClock(MORNING);
+  expect(bodies(await ada.pushes('event_changed'))).toEqual([
+    expect.stringContaining('Sala Verde, Torino → Sala Blu'),
+  ]);
+});
+
 const A_DAY_LATER = twoHoursFrom(march(14, '18:00'));
 
 test.each([

@@ -7,6 +7,7 @@ import { topicIsOn } from '../audience';
 import { announceNotices } from '../inbox/liveInbox';
 import { handlingOf, type NoticeKind } from '../kinds';
 import { notices } from '../tables';
+import { dropRepeatedPushes } from './dropRepeatedPushes';
 import { addressed, stageSweep, type Claimed } from './stage';
 
 const isWaiting = sql`${notices.state} = 'waiting'`;
@@ -93,6 +94,11 @@ async function compose(
         entry(id uuid, title text, body text, details jsonb, data jsonb, "quietHours" text, "staleAt" timestamptz)`,
     )
     .where(eq(notices.id, sql`entry.id`));
+  if (kind.repeats === 'once_sent')
+    await dropRepeatedPushes(
+      db,
+      entries.map(({ id }) => id),
+    );
   await announceNotices(
     context,
     entries.map(({ userId }) => userId),
