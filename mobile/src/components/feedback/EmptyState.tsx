@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
-  words: { maxWidth: 320, gap: spacing.sm },
+  words: { maxWidth: 280, gap: spacing.sm },
   action: { minWidth: 160, maxWidth: '100%', marginTop: spacing.xs },
 });

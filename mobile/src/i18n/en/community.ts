@@ -32,7 +32,6 @@ export const community = {
     earlier: 'Show earlier replies',
     latest: 'Go to the latest reply',
     write: 'Write a reply',
-    send: 'Send',
   },
   menu: {
     open: 'Options for the post by {{name}}',
@@ -81,7 +80,6 @@ export const community = {
     suspended: 'Suspended',
     emptyTitle: 'Nothing to decide',
     emptyMessage: 'Posts appear here when someone reports them.',
-    checkAgain: 'Check again',
     replyIn: 'Reply in “{{title}}”',
     reports_one: '{{count}} report',
     reports_other: '{{count}} reports',

@@ -9,5 +9,4 @@ export const documents = {
   progress: '{{percent}}% · Tap to cancel',
   emptyTitle: 'No documents yet',
   emptyMessage: 'The statute, the accounts and publications will appear here.',
-  checkAgain: 'Check again',
 };

@@ -138,6 +138,7 @@ export const door = {
     title: 'Verify card',
     subtitle: 'Checks nobody in',
     hint: 'Point at a membership card',
+    offline: 'Offline: verifying a card needs a connection',
     number: 'No. {{number}}',
     unknown: 'No membership card has this code.',
     cannotCheck: 'Can’t check now',

@@ -76,7 +76,7 @@ export const membership = {
     paid: 'Payment received',
     paidDetail: 'Your receipt is on its way by email.',
     atDesk: 'Pay at the desk or by transfer',
-    askHow: 'Write to us from Support, and we will tell you how.',
+    askHow: 'Write to us from Support, and we’ll tell you how.',
     holdEnded: 'Your seat is no longer held',
     ifItArrives:
       'If your payment still arrives, you get a seat if one is left, or your money back.',

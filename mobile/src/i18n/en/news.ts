@@ -15,7 +15,6 @@ export const news = {
   },
   emptyTitle: 'Nothing published yet',
   emptyMessage: 'The movement’s news and statements will appear here.',
-  checkAgain: 'Check again',
   emptyCategory: 'There are no posts in this category so far.',
   showAll: 'Show all posts',
 };

@@ -16,7 +16,7 @@ export const notifications = {
   topics: {
     events: { name: 'Events', detail: 'New events, reminders, changes' },
     news: { name: 'News', detail: 'Announcements and renewals' },
-    community: { name: 'Community', detail: 'Replies in your discussions' },
+    community: { name: 'Community', detail: 'Replies in your threads' },
     candidacy: { name: 'Candidacy', detail: 'Progress of your applications' },
   },
   permission: {

@@ -32,7 +32,7 @@ export const accounts: typeof english = {
     },
     reset: {
       title: 'Password dimenticata',
-      heading: 'Ti facciamo rientrare',
+      heading: 'Recupera l’accesso',
       lead: 'Inserisci l’email del tuo account: ti invieremo un codice per scegliere una nuova password.',
     },
   },
@@ -60,7 +60,7 @@ export const accounts: typeof english = {
     submit: 'Crea il mio account',
     emailHint: 'Ti invieremo un codice per confermarla.',
     privacyConsent:
-      'Ho letto l’informativa privacy e acconsento che {{movement}} tratti i miei dati, compresi quelli che rivelano le mie opinioni politiche. (Obbligatorio)',
+      'Ho letto l’informativa privacy e acconsento al trattamento dei miei dati da parte di {{movement}}, compresi quelli che rivelano le mie opinioni politiche. (Obbligatorio)',
     readNotice: 'Leggi l’informativa privacy',
     marketingConsent:
       'Desidero ricevere da {{movement}} notizie su campagne e raccolte fondi. (Facoltativo)',

@@ -7,7 +7,7 @@ export const candidacies: typeof english = {
   noElection: 'Elezione da scegliere',
   updated: 'Aggiornata · {{when}}',
   empty: {
-    title: 'Candidati alle elezioni',
+    title: 'Proponi la tua candidatura',
     message:
       'Chi ha la tessera può proporsi. Racconta dove e perché, e allega documento e curriculum.',
   },
@@ -53,7 +53,7 @@ export const candidacies: typeof english = {
   files: {
     title: 'Allegati',
     rules:
-      'Fino a {{most}} file da {{size}} l’uno: PDF, JPEG o PNG. Potete aprirli solo tu e chi esamina le candidature.',
+      'Fino a {{most}} file da {{size}} l’uno: PDF, JPEG o PNG. Sono visibili solo a te e a chi esamina le candidature.',
     kinds: {
       id_document: 'Documento d’identità',
       cv: 'Curriculum',
@@ -68,7 +68,7 @@ export const candidacies: typeof english = {
     notSent: 'Non allegato',
     sendAgain: 'Invia di nuovo',
     stop: 'Interrompi l’invio',
-    dismiss: 'Lascia stare',
+    dismiss: 'Ignora',
     remove: 'Rimuovi',
     removeTitle: 'Rimuovere questo file?',
     removeMessage:
@@ -87,8 +87,7 @@ export const candidacies: typeof english = {
   withdrawal: {
     action: 'Ritira',
     title: 'Ritirare la candidatura?',
-    message:
-      'Non si può tornare indietro. Potrai sempre presentarne una nuova.',
+    message: 'Non si può annullare, ma potrai sempre presentarne una nuova.',
     confirm: 'Ritira la candidatura',
     keep: 'Mantienila',
     done: 'Candidatura ritirata',
@@ -102,7 +101,7 @@ export const candidacies: typeof english = {
     nothing: {
       title: 'Niente da esaminare',
       message: 'Le nuove candidature compaiono qui, dalla più vecchia.',
-      action: 'Ricontrolla',
+      action: 'Controlla di nuovo',
     },
     noMatch: {
       title: 'Nessuna candidatura trovata',

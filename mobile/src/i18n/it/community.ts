@@ -34,7 +34,6 @@ export const community: typeof english = {
     earlier: 'Mostra le risposte precedenti',
     latest: 'Vai all’ultima risposta',
     write: 'Scrivi una risposta',
-    send: 'Invia',
   },
   menu: {
     open: 'Opzioni per il messaggio di {{name}}',
@@ -42,8 +41,8 @@ export const community: typeof english = {
     ownTitle: 'Il tuo messaggio',
     delete: 'Elimina',
     deleteTitle: {
-      thread: 'Vuoi eliminare la discussione?',
-      reply: 'Vuoi eliminare la risposta?',
+      thread: 'Eliminare la discussione?',
+      reply: 'Eliminare la risposta?',
     },
     deleteMessage: {
       thread: 'Spariranno anche le risposte. Non si può annullare.',
@@ -54,7 +53,7 @@ export const community: typeof english = {
     reportDetail: 'Chiedi alla moderazione di controllarlo',
     block: 'Blocca',
     blockDetail: 'Non vedrai più ciò che scrive',
-    blockTitle: 'Vuoi bloccare {{name}}?',
+    blockTitle: 'Bloccare {{name}}?',
     blockMessage:
       'Non vedrai i suoi messaggi né riceverai avvisi delle sue risposte, e non lo saprà. Puoi ripensarci da Altro, in Persone bloccate.',
     blocked: 'Hai bloccato {{name}}',
@@ -86,7 +85,6 @@ export const community: typeof english = {
     suspended: 'Sospensioni',
     emptyTitle: 'Niente da decidere',
     emptyMessage: 'I messaggi compaiono qui quando qualcuno li segnala.',
-    checkAgain: 'Controlla di nuovo',
     replyIn: 'Risposta in «{{title}}»',
     reports_one: '{{count}} segnalazione',
     reports_other: '{{count}} segnalazioni',
@@ -98,21 +96,21 @@ export const community: typeof english = {
     hide: 'Nascondi',
     confirm: {
       hide: {
-        title: 'Vuoi nascondere il messaggio?',
+        title: 'Nascondere il messaggio?',
         message:
           'Lo vedrà solo chi l’ha scritto, indicato come nascosto. Non si può annullare.',
         action: 'Nascondi il messaggio',
         done: 'Messaggio nascosto',
       },
       dismiss: {
-        title: 'Vuoi archiviare le segnalazioni?',
+        title: 'Archiviare le segnalazioni?',
         message:
           'Tutti vedranno il messaggio, e le stesse persone non potranno segnalarlo di nuovo.',
         action: 'Archivia le segnalazioni',
         done: 'Segnalazioni archiviate',
       },
       suspend: {
-        title: 'Vuoi sospendere {{name}}?',
+        title: 'Sospendere {{name}}?',
         message:
           'Potrà leggere, ma non scrivere finché la moderazione non revoca la sospensione.',
         action: 'Sospendi l’account',

@@ -11,5 +11,4 @@ export const documents: typeof english = {
   progress: '{{percent}}% · Tocca per annullare',
   emptyTitle: 'Ancora nessun documento',
   emptyMessage: 'Qui troverai lo statuto, i bilanci e le pubblicazioni.',
-  checkAgain: 'Controlla di nuovo',
 };

@@ -2,7 +2,7 @@ import type { door as english } from '../en/door';
 
 export const door: typeof english = {
   title: 'Controllo ingressi',
-  ofBooked: 'su {{booked}} presenti',
+  ofBooked: 'su {{booked}} già dentro',
   capacity: 'Capienza {{capacity}}',
   toSync: '{{waiting}} da inviare',
   scanNext: 'Avanti il prossimo',
@@ -79,7 +79,7 @@ export const door: typeof english = {
     },
   },
   pick: {
-    title: 'Scegli l’evento finché c’è campo',
+    title: 'Scegli finché c’è campo',
     message:
       'La lista viene salvata sul telefono e puoi continuare anche senza connessione.',
     onThisPhone: 'Su questo telefono',
@@ -96,7 +96,7 @@ export const door: typeof english = {
     idle: {
       title: 'Bastano poche lettere',
       message:
-        'In caso di omonimia, chiedi il riferimento sul biglietto o nella sua email.',
+        'In caso di omonimia, chiedi il riferimento: è sul biglietto e nell’email di conferma.',
     },
     nobody: {
       title: 'Nessun biglietto a questo nome',
@@ -130,7 +130,7 @@ export const door: typeof english = {
     found: 'Le tue letture offline sono state verificate.',
     already_checked_in: 'Usato due volte',
     cancelled: 'Annullato nel frattempo',
-    standing: 'L’ingresso che vale',
+    standing: 'Ingresso valido',
     letIn: 'Ingresso offline',
     formerStaff: 'Utente eliminato',
     waiting_one:
@@ -145,6 +145,7 @@ export const door: typeof english = {
     title: 'Verifica tessera',
     subtitle: 'Non registra ingressi',
     hint: 'Inquadra una tessera',
+    offline: 'Offline: per la verifica serve una connessione',
     number: 'N. {{number}}',
     unknown: 'Nessuna tessera ha questo codice.',
     cannotCheck: 'Verifica non disponibile',

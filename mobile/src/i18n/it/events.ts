@@ -29,7 +29,7 @@ export const events: typeof english = {
   periods: {
     today: 'Oggi',
     thisWeek: 'Questa settimana',
-    thisMonth: 'Nel resto di {{month}}',
+    thisMonth: 'Entro fine {{month}}',
     thisYear: '{{month}}',
     later: '{{monthYear}}',
   },
@@ -62,13 +62,13 @@ export const events: typeof english = {
   },
   cancelled: {
     title: 'Evento annullato',
-    noReason: 'Gli organizzatori hanno deciso di non tenerlo.',
+    noReason: 'Per decisione degli organizzatori non si terrà.',
   },
   changed: {
-    time: 'Data o ora cambiate',
-    place: 'Il luogo è cambiato',
+    time: 'Nuova data o nuovo orario',
+    place: 'Nuovo luogo',
     was: 'Prima:',
-    now: 'Adesso:',
+    now: 'Ora:',
   },
   booked: {
     title: 'Hai un posto',
@@ -87,8 +87,8 @@ export const events: typeof english = {
     join: 'Iscriviti e prenota',
     unknown: 'Per prenotare serve la tessera di quest’anno',
     none: 'Iscriviti al movimento, poi prenota il tuo posto',
-    active: 'Puoi prenotare con la tua tessera {{year}}',
-    coming: 'La tua tessera {{year}} vale solo dal 1º gennaio',
+    active: 'Prenoti con la tessera {{year}}',
+    coming: 'La tua tessera {{year}} vale solo dal 1° gennaio',
     expired: 'La tua tessera {{year}} è scaduta',
     revoked: 'La tua iscrizione è stata revocata: non puoi prenotare',
   },
@@ -154,7 +154,7 @@ export const events: typeof english = {
       },
       event_cancelled: {
         title: 'Evento annullato',
-        message: 'Gli organizzatori hanno deciso di non tenerlo.',
+        message: 'Per decisione degli organizzatori non si terrà.',
       },
       membership_revoked: {
         title: 'Biglietto annullato',

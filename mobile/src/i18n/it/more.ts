@@ -3,7 +3,7 @@ import type { more as english } from '../en/more';
 export const more: typeof english = {
   groups: {
     activity: 'La tua attività',
-    team: 'Per la squadra',
+    team: 'Per chi organizza',
     movement: 'Il movimento',
     account: 'Preferenze',
   },
@@ -20,7 +20,7 @@ export const more: typeof english = {
   language: 'Lingua',
   version: 'Arengo {{version}}',
   signOut: 'Esci',
-  signOutTitle: 'Vuoi uscire dall’account?',
+  signOutTitle: 'Uscire dall’account?',
   signOutMessage:
     'Tessera, biglietti e promemoria vengono tolti da questo telefono. Li ritrovi al prossimo accesso.',
   signedOut: 'Hai chiuso la sessione',

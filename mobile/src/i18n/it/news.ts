@@ -17,7 +17,6 @@ export const news: typeof english = {
   },
   emptyTitle: 'Ancora nessuna notizia',
   emptyMessage: 'Qui troverai le notizie e i comunicati del movimento.',
-  checkAgain: 'Controlla di nuovo',
   emptyCategory: 'In questa categoria non è stato ancora pubblicato nulla.',
   showAll: 'Mostra tutto',
 };

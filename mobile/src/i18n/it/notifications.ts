@@ -42,13 +42,13 @@ export const notifications: typeof english = {
   },
   regions: {
     title: 'Nuovi eventi in',
-    hint: 'Scegli per quali regioni vuoi sapere dei nuovi eventi. Un congresso vale per tutte.',
+    hint: 'Scegli le regioni da seguire. Un congresso vale per tutte.',
     none: 'Nessuna regione',
     many: '{{count}} regioni',
   },
   reminders: {
-    title: 'Promemoria abituali',
-    hint: 'Valgono per ogni biglietto su cui non ne scegli altri.',
+    title: 'Promemoria predefiniti',
+    hint: 'Valgono per tutti i biglietti. Puoi cambiarli per un singolo evento.',
   },
   eventsOff: {
     title: 'Disattivare le notifiche degli eventi?',

@@ -17,10 +17,10 @@ export const privacy: typeof english = {
     writing: {
       title: 'Quello che hai scritto',
       detail:
-        'Post, candidature e messaggi all’assistenza. Foto e documenti sono elencati, non inclusi.',
+        'Messaggi, candidature e richieste di assistenza. Foto e documenti sono elencati, non inclusi.',
     },
     keepSafe:
-      'Il file può rivelare le tue opinioni politiche. Conservalo in un posto riservato.',
+      'Il file può rivelare le tue opinioni politiche. Conservalo in un posto sicuro.',
     action: 'Salva o condividi il file',
     fileTitle: 'I miei dati {{day}}',
   },
@@ -44,10 +44,10 @@ export const privacy: typeof english = {
     card: 'La tua tessera n. {{number}}',
     cardDetail: 'L’iscrizione termina e le quote non vengono rimborsate.',
     anyTickets: 'Gli eventuali biglietti',
-    tickets_one: 'Il biglietto per un evento in arrivo',
-    tickets_other: '{{count}} biglietti per eventi in arrivo',
+    tickets_one: 'Il biglietto per un evento in programma',
+    tickets_other: '{{count}} biglietti per eventi in programma',
     ticketsDetail:
-      'I posti non usati agli eventi in arrivo tornano liberi, con rimborso se hai pagato.',
+      'I posti non usati agli eventi in programma tornano liberi, con rimborso se hai pagato.',
     refund:
       'Ti rimborsiamo {{amount}} sul metodo che hai usato. Non potremo inviarti la ricevuta.',
     files: 'Candidature e assistenza',
@@ -55,7 +55,7 @@ export const privacy: typeof english = {
   },
   stays: {
     title: 'Cosa resta',
-    posts: 'I post, come “Utente eliminato”',
+    posts: 'I messaggi, come «Utente eliminato»',
     postsDetail:
       'Perdono il tuo nome e le foto. Per togliere anche il testo, eliminali prima.',
     payments_one: 'I pagamenti, per {{count}} anno',

@@ -17,7 +17,7 @@ export const settings: typeof english = {
     onRecord: 'Altri dati registrati',
     birthDate: 'Data di nascita',
     taxCode: 'Codice fiscale',
-    howToCorrect: 'Per correggere questi dati, scrivici da Assistenza.',
+    howToCorrect: 'Per correggere questi dati, scrivi all’assistenza.',
   },
   password: {
     change: 'Cambia password',
@@ -26,12 +26,12 @@ export const settings: typeof english = {
     effect:
       'Qui l’accesso resta attivo. Gli altri tuoi dispositivi vengono disconnessi.',
     forgotten:
-      'Non la ricordi? Esci e scegli “Password dimenticata” per ricevere un codice via email.',
+      'Non la ricordi? Esci e scegli «Password dimenticata» per ricevere un codice via email.',
     saved: 'Nuova password salvata',
   },
   marketing: {
     title: 'Campagne e raccolte fondi',
-    detail: 'Il tuo consenso a riceverne notizia. Puoi revocarlo quando vuoi.',
+    detail: 'Acconsenti a ricevere aggiornamenti. Puoi ripensarci quando vuoi.',
     given: 'Consenso dato',
     withdrawn: 'Consenso revocato',
   },

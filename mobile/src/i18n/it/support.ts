@@ -22,7 +22,6 @@ export const support: typeof english = {
   },
   newRequest: 'Nuova richiesta',
   message: 'Il tuo messaggio',
-  send: 'Invia',
   sent: 'Richiesta inviata',
   answerHere: 'Ti risponderemo qui.',
   answerHereAndByMail: 'Ti risponderemo qui, con una copia a {{email}}.',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Button, Card, Text } from '../../components';
 import { spacing } from '../../constants';
+import { useIsOnline } from '../../hooks/useConnection';
 import { useFormat } from '../../hooks/useFormat';
 
 interface Props {
@@ -14,6 +15,8 @@ interface Props {
 /** Someone who is blocked or suspended, with the button that ends it. */
 export function PersonCard({ person, undoLabel, onUndo }: Props): ReactElement {
   const format = useFormat();
+  // The Offline bar gives the reason once, for the whole list.
+  const isOnline = useIsOnline();
   return (
     <Card style={styles.card}>
       <Avatar name={person.name} />
@@ -27,8 +30,8 @@ export function PersonCard({ person, undoLabel, onUndo }: Props): ReactElement {
         </Text>
       </View>
       <Button
-        write
         compact
+        disabled={!isOnline}
         variant="soft"
         label={undoLabel}
         onPress={onUndo}

@@ -2,12 +2,12 @@ import { newAccountSchema } from '@arengo/contract/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegisterWithAppleMutation } from '../../../api/accounts.api';
+import { Introduction } from '../../../components';
 import { showToast } from '../../../helpers/toast';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useSession } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigations/params';
 import { NameFields, UsernameField } from '../AccountFields';
-import { Introduction } from '../Introduction';
 import { BLANK_ACCOUNT, NewAccountForm } from '../NewAccountForm';
 import { useAppleSignUpToken } from '../useAppleSignIn';
 

@@ -1,11 +1,11 @@
 import { addressSchema } from '@arengo/contract/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Introduction } from '../../../components';
 import { useAppForm } from '../../../hooks/useAppForm';
 import type { ScreenProps } from '../../../navigations/params';
 import { EmailField, returnKeySubmits } from '../AccountFields';
 import { FormScreen } from '../FormScreen';
-import { Introduction } from '../Introduction';
 import { useSendCode } from '../useSendCode';
 
 export function AskForCodeScreen({

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isApiError } from '../../../api/apiError';
-import { Screen } from '../../../components';
+import { Introduction, Screen } from '../../../components';
 import type { AwaitedCode } from '../../../helpers/awaitedCode';
 import { useAppForm } from '../../../hooks/useAppForm';
 import {
@@ -16,7 +16,6 @@ import {
   UsernameField,
 } from '../AccountFields';
 import { FormScreen } from '../FormScreen';
-import { Introduction } from '../Introduction';
 import { CodeInput } from './CodeInput';
 import { Lockout } from './Lockout';
 import { ResendCode } from './ResendCode';

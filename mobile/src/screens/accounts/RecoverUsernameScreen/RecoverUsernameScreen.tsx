@@ -2,12 +2,11 @@ import { addressSchema } from '@arengo/contract/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecoverUsernameMutation } from '../../../api/accounts.api';
-import { EmptyState, Screen } from '../../../components';
+import { EmptyState, Introduction, Screen } from '../../../components';
 import { useAppForm } from '../../../hooks/useAppForm';
 import type { ScreenProps } from '../../../navigations/params';
 import { EmailField, returnKeySubmits } from '../AccountFields';
 import { FormScreen } from '../FormScreen';
-import { Introduction } from '../Introduction';
 
 export function RecoverUsernameScreen({
   navigation,

@@ -2,12 +2,11 @@ import { signInWithPassword } from '@arengo/contract/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignInWithPasswordMutation } from '../../../api/accounts.api';
-import { PasswordField } from '../../../components';
+import { Introduction, PasswordField } from '../../../components';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useSession } from '../../../hooks/useSession';
 import { EmailField, returnKeyMoves, returnKeySubmits } from '../AccountFields';
 import { FormScreen } from '../FormScreen';
-import { Introduction } from '../Introduction';
 import { RecoveryLinks } from '../RecoveryLinks';
 
 export function SignInScreen(): ReactElement {

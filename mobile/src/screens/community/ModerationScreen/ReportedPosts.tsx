@@ -18,7 +18,7 @@ export function ReportedPosts(): ReactElement {
           title={t('community.moderation.emptyTitle')}
           message={t('community.moderation.emptyMessage')}
           action={{
-            label: t('community.moderation.checkAgain'),
+            label: t('common.checkAgain'),
             onPress: () => reported.refetch(),
           }}
         />

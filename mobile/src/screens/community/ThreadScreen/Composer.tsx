@@ -5,24 +5,18 @@ import {
 import { issuesIn } from '@arengo/contract/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, TextInput, View } from 'react-native';
 import { messageOf } from '../../../api/apiError';
 import {
   CharacterCounter,
   DiscardGuard,
   Field,
-  Icon,
-  inputStyles,
+  MessageInput,
   Panel,
-  Touchable,
 } from '../../../components';
-import { colors } from '../../../constants';
-import { growsWithText } from '../../../helpers/growsWithText';
 import { useBusy } from '../../../hooks/useBusy';
 import { useIsOnline } from '../../../hooks/useConnection';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { usePostingObstacle } from '../usePostingObstacle';
-import { styles } from './styles';
 
 interface Props {
   onSend: (body: string) => Promise<void>;
@@ -36,7 +30,6 @@ export function Composer({ onSend }: Props): ReactElement {
   const isOnline = useIsOnline();
   const obstacle = usePostingObstacle();
   const [text, setText] = useState('');
-  const [isFocused, setFocused] = useState(false);
   const [failure, setFailure] = useState<string>();
   // The obstacle says the same as a refusal, and keeps its wait up to date.
   if (obstacle && failure) setFailure(undefined);
@@ -74,38 +67,15 @@ export function Composer({ onSend }: Props): ReactElement {
           )
         }
       >
-        <View style={styles.composer}>
-          <TextInput
-            multiline
-            aria-label={t('community.thread.write')}
-            placeholder={t('community.thread.write')}
-            placeholderTextColor={colors.muted}
-            value={text}
-            onChangeText={setText}
-            onFocus={() => setFocused(true)}
-            onBlur={() => setFocused(false)}
-            style={[
-              inputStyles.box,
-              styles.input,
-              growsWithText,
-              isFocused && inputStyles.focused,
-              fault !== undefined && inputStyles.invalid,
-            ]}
-          />
-          <Touchable
-            aria-label={t('community.thread.send')}
-            aria-busy={isBusy}
-            disabled={!canSend || isBusy}
-            onPress={send}
-            style={[styles.send, !canSend && styles.unavailable]}
-          >
-            {isBusy ? (
-              <ActivityIndicator aria-hidden color={colors.white} />
-            ) : (
-              <Icon name="arrow-up" size={24} color="white" />
-            )}
-          </Touchable>
-        </View>
+        <MessageInput
+          label={t('community.thread.write')}
+          value={text}
+          onChangeText={setText}
+          invalid={fault !== undefined}
+          canSend={canSend}
+          busy={isBusy}
+          onSend={send}
+        />
       </Field>
       <DiscardGuard when={hasText} />
     </>

@@ -1,11 +1,5 @@
 import { StyleSheet } from 'react-native';
-import {
-  colors,
-  radius,
-  spacing,
-  TOUCH_TARGET,
-  typography,
-} from '../../../constants';
+import { colors, spacing } from '../../../constants';
 
 export const REPLY_AVATAR = 34;
 
@@ -31,24 +25,4 @@ export const styles = StyleSheet.create({
     marginTop: -6,
     marginLeft: REPLY_AVATAR + spacing.md,
   },
-  composer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  input: {
-    ...typography.body,
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    maxHeight: 132,
-    paddingTop: 10,
-    paddingBottom: 10,
-    borderRadius: radius.large,
-    color: colors.text,
-  },
-  send: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.primary,
-  },
-  unavailable: { opacity: 0.45 },
 });

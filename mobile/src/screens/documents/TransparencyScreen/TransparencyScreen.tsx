@@ -38,7 +38,7 @@ export function TransparencyScreen(): ReactElement {
             title={t('documents.emptyTitle')}
             message={t('documents.emptyMessage')}
             action={{
-              label: t('documents.checkAgain'),
+              label: t('common.checkAgain'),
               onPress: query.refetch,
             }}
           />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Eyebrow, Icon, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { capitalized } from '../../../utils/capitalized';
 import { rowStyles } from '../rowStyles';
 import type { SavedEvent } from './useSavedEvents';
 
@@ -23,7 +24,9 @@ export function DoorEventCard({
       onPress={() => navigation.navigate('Scanner', { id: event.id })}
     >
       <View style={rowStyles.words}>
-        <Eyebrow>{format.instant(event.starts_at, 'weekdayDateTime')}</Eyebrow>
+        <Eyebrow>
+          {capitalized(format.instant(event.starts_at, 'weekdayDateTime'))}
+        </Eyebrow>
         <Text variant="subheading" color="primary">
           {event.title}
         </Text>

@@ -50,6 +50,10 @@ export function DoorEventsScreen(): ReactElement {
               icon="calendar-outline"
               title={t('door.pick.emptyTitle')}
               message={t('door.pick.emptyMessage')}
+              action={{
+                label: t('common.checkAgain'),
+                onPress: () => upcoming.refetch(),
+              }}
             />
           )
         }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDoor } from '../../../hooks/useDoor';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigations/params';
+import { capitalized } from '../../../utils/capitalized';
 import { CameraScreen } from '../CameraScreen';
 import { OutcomeView } from '../OutcomeView';
 import { useCheckIn } from '../useCheckIn';
@@ -37,7 +38,7 @@ export function ScannerScreen({ route }: ScreenProps<'Scanner'>): ReactElement {
         title={state.event?.title ?? t('door.title')}
         subtitle={
           state.event &&
-          format.instant(state.event.starts_at, 'weekdayDateTime')
+          capitalized(format.instant(state.event.starts_at, 'weekdayDateTime'))
         }
         hint={t('door.camera.hint')}
         isChecking={isChecking}

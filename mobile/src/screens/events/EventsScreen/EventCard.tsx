@@ -38,7 +38,7 @@ export function EventCard({ event, onPress, children }: Props): ReactElement {
       </View>
       <View style={styles.words}>
         <Eyebrow>{t(`events.types.${event.type}`)}</Eyebrow>
-        <Text variant="subheading" color="primary">
+        <Text variant="subheading" color="primary" numberOfLines={4}>
           {event.title}
         </Text>
         <Text variant="small" color="textSoft">

@@ -4,6 +4,7 @@ import { useTicketQuery } from '../../../api/tickets.api';
 import { EmptyState, Panel } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigations/params';
+import { capitalized } from '../../../utils/capitalized';
 import { isIssued, ticketStanding } from '../../../utils/tickets';
 import { HoldCountdown } from '../../events/HoldCountdown';
 import { useTicketClock } from '../../events/useTicketClock';
@@ -31,7 +32,7 @@ export function TicketPayment({
       id={id}
       item={{
         title: event.title,
-        detail: `${format.instant(event.starts_at, 'weekdayDateTime')} · ${event.city}`,
+        detail: `${capitalized(format.instant(event.starts_at, 'weekdayDateTime'))}\n${event.city}`,
         cents: ticket.price_cents,
       }}
       isPaid={isIssued(ticket)}

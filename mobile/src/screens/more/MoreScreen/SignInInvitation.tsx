@@ -10,7 +10,7 @@ export function SignInInvitation(): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.invitation}>
-      <Hemicycle width={220} top={-24} right={-56} />
+      <Hemicycle width={140} top={-32} right={-24} />
       <Text role="heading" variant="heading" color="white">
         {t('more.invitationTitle')}
       </Text>

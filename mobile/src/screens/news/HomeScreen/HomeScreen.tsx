@@ -48,7 +48,7 @@ export function HomeScreen(): ReactElement {
                     label: t('news.showAll'),
                     onPress: () => setCategory(undefined),
                   }
-                : { label: t('news.checkAgain'), onPress: news.refetch }
+                : { label: t('common.checkAgain'), onPress: news.refetch }
             }
           />
         }

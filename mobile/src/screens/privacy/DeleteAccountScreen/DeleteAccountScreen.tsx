@@ -1,11 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMovementQuery } from '../../../api/movement.api';
-import { Button, ConfirmSheet, QueryView, Screen } from '../../../components';
+import {
+  Button,
+  ConfirmSheet,
+  Introduction,
+  QueryView,
+  Screen,
+} from '../../../components';
 import { useDataRights } from '../../../hooks/useDataRights';
 import { useUser } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigations/params';
-import { Introduction } from '../../accounts/Introduction';
 import { WhatGoes } from './WhatGoes';
 import { WhatStays } from './WhatStays';
 

@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListGroup, ListRow, Panel, Screen } from '../../../components';
+import {
+  Button,
+  Introduction,
+  ListGroup,
+  ListRow,
+  Panel,
+  Screen,
+} from '../../../components';
 import { useDataRights } from '../../../hooks/useDataRights';
-import { Introduction } from '../../accounts/Introduction';
 
 const CONTENTS = [
   ['profile', 'person-outline'],

@@ -23,7 +23,7 @@ export function NewRequestScreen(): ReactElement {
     <FormScreen
       title={t('support.newRequest')}
       form={form}
-      submitLabel={t('support.send')}
+      submitLabel={t('common.send')}
     >
       <SelectField
         control={form.control}

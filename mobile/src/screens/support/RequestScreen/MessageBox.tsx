@@ -4,20 +4,19 @@ import {
 } from '@arengo/contract/support';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAddSupportMessageMutation } from '../../../api/support.api';
 import {
   Button,
   DiscardGuard,
+  Field,
   FormError,
-  IconButton,
-  TextField,
+  MessageInput,
 } from '../../../components';
-import { growsWithText } from '../../../helpers/growsWithText';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useIsOnline } from '../../../hooks/useConnection';
 import { useOpenRequest } from '../useOpenRequest';
-import { styles } from './styles';
 
 /** If the team closes the request while the person types, their text stays and starts a new one. */
 export function MessageBox({
@@ -40,6 +39,10 @@ export function MessageBox({
       form.reset({ body: '' });
     },
   });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'body',
+  });
 
   if (isClosed && !form.formState.isDirty) {
     return (
@@ -56,24 +59,21 @@ export function MessageBox({
   return (
     <>
       <FormError message={form.error} />
-      <TextField
-        multiline
-        control={form.control}
-        name="body"
-        label={t('support.message')}
+      <Field
+        error={fieldState.error?.message}
         hint={isOnline ? hint : t('common.offline.needsConnection')}
-        readOnly={form.isBusy}
-        style={[styles.input, growsWithText]}
-        accessory={
-          <IconButton
-            icon="send"
-            color="primary"
-            label={t('support.send')}
-            disabled={!isOnline || form.isBusy}
-            onPress={form.submit}
-          />
-        }
-      />
+      >
+        <MessageInput
+          label={t('support.message')}
+          value={field.value}
+          onChangeText={field.onChange}
+          readOnly={form.isBusy}
+          invalid={fieldState.invalid}
+          canSend={isOnline && field.value.trim() !== ''}
+          busy={form.isBusy}
+          onSend={form.submit}
+        />
+      </Field>
       <DiscardGuard when={form.hasUnsavedChanges} />
     </>
   );

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, CONTROL_HEIGHT, radius, spacing } from '../../../constants';
+import { colors, radius, spacing } from '../../../constants';
 
 export const styles = StyleSheet.create({
   messages: { gap: spacing.lg, padding: spacing.lg },
@@ -21,5 +21,4 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.infoTint,
   },
   close: { alignItems: 'center' },
-  input: { minHeight: CONTROL_HEIGHT, maxHeight: 120 },
 });

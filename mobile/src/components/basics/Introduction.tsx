@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components';
 import { spacing } from '../../constants';
+import { Text } from './Text';
 
 interface Props {
   heading: string;
