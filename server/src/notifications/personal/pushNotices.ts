@@ -1,9 +1,20 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import { topicIsOn } from '../audience';
-import { devicesOfUser, endOfClaim, pushTo } from '../push/pushTo';
-import { notices } from '../tables';
+import {
+  endOfClaim,
+  pushTo,
+  type Device,
+  type Recipient,
+} from '../push/pushTo';
+import { deviceTokens, notices } from '../tables';
 import { addressed, stageSweep, whichStillTrue } from './stage';
+
+/** As a subquery it always goes by the index, where a join may read the whole table. */
+const devicesOfUser = sql<Omit<Device, 'owner'>[]>`array_to_json(array(
+  select device from (
+    select id, platform, token from ${deviceTokens} where ${deviceTokens.user_seq} = ${users.seq}
+  ) device))`;
 
 export const pushNotices = stageSweep({
   name: 'push notices',
@@ -31,9 +42,8 @@ export const pushNotices = stageSweep({
       context,
       claimed.map((row) => addressed(context, row)),
     );
-    const outcomes = await pushTo(
-      context,
-      claimed.map(({ notice, ...person }, index) => ({
+    const recipients = claimed.map(
+      ({ notice, ...person }, index): Recipient => ({
         ...person,
         push:
           stillTrue[index] && !notice.read_at
@@ -45,12 +55,21 @@ export const pushNotices = stageSweep({
             : undefined,
         reached: notice.reached_devices,
         failures: notice.push_failures,
-      })),
+      }),
+    );
+    const { states, dueAt, reached } = await pushTo(
+      context,
+      new Map(recipients.entries()),
+      claimed.flatMap(({ devices }, owner) =>
+        devices.map((device) => ({ ...device, owner })),
+      ),
     );
 
     const records = claimed.map(({ notice }, index) => ({
       id: notice.id,
-      ...outcomes[index],
+      state: states.get(index),
+      dueAt: dueAt.get(index),
+      reached: reached.get(index) ?? [],
     }));
     await db
       .update(notices)

@@ -11,18 +11,14 @@ import type { Context } from '../../platform/context';
 import type { Settings } from '../../platform/settings';
 import { payloadFor, type Push } from './payload';
 
-export interface Device {
-  id: number;
-  platform: DevicePlatform;
-  token: string;
-}
+export type Tokens = Record<DevicePlatform, string[]>;
 
 /** `refused` keeps the token: the cause may be a wrong setting of the gateway. */
 export type Fault = 'dead' | 'passing' | 'refused';
 
 interface Item {
-  payload: object;
-  devices: Device[];
+  push: Push;
+  tokens: string[];
 }
 
 export const GATEWAY_TIMEOUT_MS = 15 * SECOND;
@@ -67,7 +63,7 @@ function inGroupsOf<Entry>(size: number, entries: Entry[]): Entry[][] {
 
 async function post(
   settings: Settings,
-  items: Item[],
+  notifications: object[],
   expectedStatus = 200,
 ): Promise<unknown> {
   const authorization = settings.PUSH_GATEWAY_AUTHORIZATION;
@@ -80,10 +76,6 @@ async function post(
     },
     signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
   };
-  const notifications = items.map(({ payload, devices }) => ({
-    ...payload,
-    tokens: devices.map(({ token }) => token),
-  }));
   // Not `fetch`, whose web streams would add to the garbage of a large broadcast.
   const response = await new Promise<http.IncomingMessage>((resolve, reject) =>
     (url.protocol === 'https:' ? https : http)
@@ -102,25 +94,31 @@ export async function probePushGateway(settings: Settings): Promise<void> {
   await post(settings, [], 400);
 }
 
+/** Gives the faults by token. */
 async function request(
-  { settings, log }: Context,
+  context: Context,
+  platform: DevicePlatform,
   items: Item[],
-): Promise<[Device, Fault][]> {
-  const devices = items.flatMap((item) => item.devices);
-  const reply = await post(settings, items)
+): Promise<[string, Fault][]> {
+  const { settings, log } = context;
+  const forAll = (fault: Fault): [string, Fault][] =>
+    items.flatMap(({ tokens }) => tokens).map((token) => [token, fault]);
+  const reply = await post(
+    settings,
+    items.map(({ push, tokens }) => ({
+      ...payloadFor(context, platform, push),
+      tokens,
+    })),
+  )
     .then(replySchema.parse)
     .catch((err: unknown) => log.warn({ err }, 'push gateway failed'));
-  if (!reply) return devices.map((device) => [device, 'passing']);
+  if (!reply) return forAll('passing');
   if (reply.counts === 0) {
-    log.warn(
-      { platform: devices[0]?.platform },
-      'push gateway has this platform turned off',
-    );
-    return devices.map((device) => [device, 'refused']);
+    log.warn({ platform }, 'push gateway has this platform turned off');
+    return forAll('refused');
   }
 
   const failures = reply.logs.filter(({ type }) => type === 'failed-push');
-  if (failures.length === 0) return [];
   const reasons = failures
     .filter(({ error }) => faultOf(error) !== 'dead')
     // An error may quote the address that was called, which ends in the token.
@@ -130,35 +128,34 @@ async function request(
       { pushes: reasons.length, reasons: [...new Set(reasons)] },
       'pushes failed',
     );
-  const faults = new Map(
-    failures.map(({ token, error }) => [token, faultOf(error)]),
-  );
-  return devices.flatMap((device) => {
-    const fault = faults.get(device.token);
-    return fault ? [[device, fault]] : [];
-  });
+  return failures.map(({ token, error }) => [token, faultOf(error)]);
 }
 
-/** Hands each push to the gateway for its devices, and gives those that it did not accept. */
+/** Hands each push to the gateway for its tokens, and gives those that it did not accept. */
 export async function handOver(
   context: Context,
-  pushes: Map<Push, Device[]>,
-): Promise<Map<Device, Fault>> {
+  pushes: Map<Push, Tokens>,
+): Promise<Map<Push, Map<string, Fault>>> {
+  const faults = new Map<Push, Map<string, Fault>>();
   // One platform to a request, since only the reply's count shows that one is turned off.
   const requests = devicePlatformSchema.options.flatMap((platform) => {
-    const items = [...pushes].flatMap(([push, all]) =>
-      inGroupsOf(
-        TOKENS_PER_ITEM,
-        all.filter((device) => device.platform === platform),
-      ).map((devices) => ({
-        payload: payloadFor(context, platform, push),
-        devices,
+    const all = [...pushes].flatMap(([push, byPlatform]) =>
+      inGroupsOf(TOKENS_PER_ITEM, byPlatform[platform]).map((tokens) => ({
+        push,
+        tokens,
       })),
     );
-    return inGroupsOf(ITEMS_PER_REQUEST, items);
+    return inGroupsOf(ITEMS_PER_REQUEST, all).map(async (items) => {
+      const met = new Map(await request(context, platform, items));
+      if (met.size === 0) return;
+      for (const { push, tokens } of items)
+        for (const token of tokens) {
+          const fault = met.get(token);
+          if (fault)
+            faults.set(push, (faults.get(push) ?? new Map()).set(token, fault));
+        }
+    });
   });
-  const faults = await Promise.all(
-    requests.map((items) => request(context, items)),
-  );
-  return new Map(faults.flat());
+  await Promise.all(requests);
+  return faults;
 }
