@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Eyebrow, Text } from '../../components';
 import { spacing } from '../../constants';
-import { StatusBadge } from './StatusBadge';
+import { CandidacyBadge } from './CandidacyBadge';
 
 interface Props {
   candidacy: ListedCandidacy;
@@ -25,7 +25,7 @@ export function CandidacyHeadline({
             ? t(`candidacies.elections.${election_type}`)
             : t('candidacies.noElection')}
         </Eyebrow>
-        <StatusBadge status={status} />
+        <CandidacyBadge status={status} />
       </View>
       <Text
         role={large ? 'heading' : undefined}

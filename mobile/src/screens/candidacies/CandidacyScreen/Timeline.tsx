@@ -6,7 +6,7 @@ import { Card, Text } from '../../../components';
 import { colors, tones, type Tone } from '../../../constants';
 import { useFormat } from '../../../hooks/useFormat';
 import { ReviewerNote } from '../ReviewerNote';
-import { STATUS_TONES } from '../StatusBadge';
+import { STATUS_TONES } from '../CandidacyBadge';
 import { styles } from './styles';
 
 interface Entry {

@@ -10,7 +10,7 @@ import { usePaymentProgress } from '../../../hooks/usePaymentProgress';
 import { useUser } from '../../../hooks/useSession';
 import { CardNote } from './CardNote';
 import { Invitation } from './Invitation';
-import { MemberCard } from './MemberCard';
+import { IssuedCard } from './IssuedCard';
 import { styles } from './styles';
 
 function VisitorCard(): ReactElement {
@@ -106,7 +106,7 @@ function OwnCard({ holder }: { holder: string }): ReactElement {
         {() =>
           card ? (
             <>
-              <MemberCard card={card} holder={holder} />
+              <IssuedCard card={card} holder={holder} />
               {paymentNote ?? (
                 <CardNote
                   card={card}

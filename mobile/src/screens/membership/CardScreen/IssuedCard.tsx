@@ -36,7 +36,7 @@ interface Props {
   holder: string;
 }
 
-export function MemberCard({ card, holder }: Props): ReactElement {
+export function IssuedCard({ card, holder }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const room = Math.min(width - 2 * (spacing.lg + FACE_PADDING), height / 3);

@@ -14,7 +14,7 @@ export const STATUS_TONES: Record<CandidacyStatus, Tone> = {
   withdrawn: 'neutral',
 };
 
-export function StatusBadge({
+export function CandidacyBadge({
   status,
 }: {
   status: CandidacyStatus;
