@@ -251,6 +251,7 @@ CREATE TABLE "events" (
 	"description" text DEFAULT '' NOT NULL,
 	"venue" text NOT NULL,
 	"city" text NOT NULL,
+	"search_key" text GENERATED ALWAYS AS (lower(translate(regexp_replace(normalize(title || ' ' || city, NFD), '[\u0300-\u036f''’‘ʼ`´., -]', '', 'g'), 'łŁøØđĐı', 'llooddi'))) STORED NOT NULL,
 	"region" text NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
@@ -314,6 +315,7 @@ CREATE TABLE "news_posts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"category" text NOT NULL,
 	"title" text NOT NULL,
+	"search_key" text GENERATED ALWAYS AS (lower(translate(regexp_replace(normalize(title, NFD), '[\u0300-\u036f''’‘ʼ`´., -]', '', 'g'), 'łŁøØđĐı', 'llooddi'))) STORED NOT NULL,
 	"body" text NOT NULL,
 	"picture_id" uuid,
 	"image_url" text GENERATED ALWAYS AS ('/news/pictures/' || picture_id::text) STORED,
@@ -337,6 +339,7 @@ CREATE TABLE "broadcast_reads" (
 	"user_id" uuid NOT NULL,
 	"broadcast_id" uuid NOT NULL,
 	"read_at" timestamp (3) with time zone NOT NULL,
+	"covers_until" timestamp (3) with time zone,
 	CONSTRAINT "broadcast_reads_user_id_broadcast_id_pk" PRIMARY KEY("user_id","broadcast_id")
 );
 --> statement-breakpoint
@@ -561,7 +564,7 @@ CREATE INDEX "scans_scanned_by_index" ON "scans" USING btree ("scanned_by");--> 
 CREATE INDEX "scans_card_holder_id_index" ON "scans" USING btree ("card_holder_id") WHERE card_holder_id is not null;--> statement-breakpoint
 CREATE INDEX "scans_earlier_by_index" ON "scans" USING btree ("earlier_by") WHERE earlier_by is not null;--> statement-breakpoint
 CREATE INDEX "event_sendings_event_id_created_at_id_index" ON "event_sendings" USING btree ("event_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "events_starts_at_id_index" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "events_starts_at_id_ends_at_index" ON "events" USING btree ("starts_at","id","ends_at");--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "memberships_card_number_index" ON "memberships" USING btree ("card_number");--> statement-breakpoint
 CREATE INDEX "memberships_year_status_card_number_index" ON "memberships" USING btree ("year","status","card_number");--> statement-breakpoint

@@ -13,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/database/columns';
-import { foldedName } from './foldedName';
+import { foldedName } from '../platform/database/search';
 
 /** Whatever the database's language, an index on it finds a prefix as one stretch. */
 const byteOrderedText = customType<{ data: string }>({

@@ -5,10 +5,10 @@ import {
 } from '@arengo/contract/door';
 import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { foldedName, holdsWords } from '../platform/database/search';
 import { route } from '../platform/http/route';
 import { tickets } from '../tickets/tables';
 import { openDoorList, readDoorEntries } from './doorEntries';
-import { nameMatches } from './nameMatches';
 import { FULL_NAME } from './names';
 
 const NAME_AND_REFERENCE = sql`${FULL_NAME} || '#' || right(${tickets.id}::text, 6)`;
@@ -26,7 +26,10 @@ export const searchDoorListRoute = route(
       .from(tickets)
       .innerJoin(users, eq(users.id, tickets.user_id))
       .where(
-        and(eq(tickets.event_id, event.id), nameMatches(searched, body.text)),
+        and(
+          eq(tickets.event_id, event.id),
+          holdsWords(foldedName(searched), body.text),
+        ),
       )
       .limit(MOST_NAME_MATCHES);
     return { matches: await readDoorEntries(db, matching) };

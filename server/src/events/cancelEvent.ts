@@ -9,8 +9,9 @@ import { Refusal } from '../platform/refusal';
 import { releaseTickets } from '../tickets/releaseTickets';
 import { checkNotCancelled } from './checkEvent';
 import { lockEvent } from './findEvent';
+import { saveEvent } from './saveEvent';
 import { showEvent } from './showEvent';
-import { events, type EventRow } from './tables';
+import type { EventRow } from './tables';
 
 /** The event as cancelling would leave it, or a refusal. */
 export function applyCancellation(
@@ -52,9 +53,13 @@ export const cancelEventRoute = route(cancelEvent, (outer, { params, body }) =>
     if (event.status === 'cancelled') return showEvent(event);
 
     const cancelled = applyCancellation(context, event, body.reason);
-    const released = await releaseTickets(context, event.id, 'event_cancelled');
+    const released = await releaseTickets(
+      context,
+      [event.id],
+      'event_cancelled',
+    );
     await refundDeletedHolders(context, event.id);
-    await db.update(events).set(cancelled).where(eq(events.id, event.id));
+    await saveEvent(db, cancelled);
     await tellOfCancellation(context, cancelled, released);
     return showEvent(cancelled);
   }),

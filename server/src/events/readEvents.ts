@@ -6,9 +6,10 @@ import {
   type EditedEvent,
 } from '@arengo/contract/events';
 import type { Page, PageQuery } from '@arengo/contract/core';
-import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 import type { Db } from '../platform/database/connection';
 import { keyset } from '../platform/database/keyset';
+import { holdsWords } from '../platform/database/search';
 import { route, type Sendable } from '../platform/http/route';
 import { findEvent } from './findEvent';
 import { showEvent } from './showEvent';
@@ -44,9 +45,7 @@ export const listEditedEventsRoute = route(
     const coming = query.when === 'coming';
     return pageOfEvents(db, query, coming ? 'asc' : 'desc', [
       (coming ? gt : lte)(events.ends_at, clock.now()),
-      query.q
-        ? sql`strpos(lower(${events.title} || ' ' || ${events.city}), lower(${query.q})) > 0`
-        : undefined,
+      query.q ? holdsWords(events.search_key, query.q) : undefined,
     ]);
   },
 );

@@ -17,6 +17,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/database/columns';
+import { foldedName } from '../platform/database/search';
 
 export const events = pgTable(
   'events',
@@ -27,6 +28,9 @@ export const events = pgTable(
     description: text().notNull().default(''),
     venue: text().notNull(),
     city: text().notNull(),
+    search_key: text()
+      .notNull()
+      .generatedAlwaysAs(foldedName(sql`title || ' ' || city`)),
     region: text().$type<Region>().notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
@@ -50,7 +54,8 @@ export const events = pgTable(
     version: integer().notNull().default(1),
   },
   (table) => [
-    index().on(table.starts_at, table.id),
+    // With the end, so that the list passes over past events without reading them.
+    index().on(table.starts_at, table.id, table.ends_at),
     index().on(table.ends_at),
     check(
       'events_within_capacity',

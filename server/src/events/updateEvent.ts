@@ -1,12 +1,11 @@
 import { updateEvent } from '@arengo/contract/events';
-import { eq } from 'drizzle-orm';
 import { offerFreeSeats } from '../eventNotices/kinds/seatAvailable';
 import { recordMove } from '../eventNotices/recordMove';
 import { route } from '../platform/http/route';
 import { lockAndExpireHolds } from '../tickets/expireHolds';
 import { applyEdit } from './applyEdit';
+import { saveEvent } from './saveEvent';
 import { hasMoved, showEvent, timeAndPlaceOf } from './showEvent';
-import { events } from './tables';
 
 export const updateEventRoute = route(updateEvent, (outer, { params, body }) =>
   outer.db.transaction(async (db) => {
@@ -18,10 +17,10 @@ export const updateEventRoute = route(updateEvent, (outer, { params, body }) =>
     const saved = hasMoved(timeAndPlaceOf(event), timeAndPlaceOf(edited))
       ? { ...edited, ...(await recordMove(context, event, edited)) }
       : edited;
-    await db.update(events).set(saved).where(eq(events.id, event.id));
+    await saveEvent(db, saved);
     // More seats, or a later start, may have opened it to those who wait.
     if (showEvent(saved).seats_left !== 0)
-      await offerFreeSeats(context, event.id);
+      await offerFreeSeats(context, [event.id]);
     return showEvent(saved);
   }),
 );

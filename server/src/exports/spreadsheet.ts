@@ -85,9 +85,10 @@ export async function sendSpreadsheet<Row>(
       boolean: (isTrue) => (isTrue ? yes : 'No'),
       number: (cents) => (cents / 100).toFixed(2).replace('.', decimalMark),
       date: (instant) =>
-        wallClock(instant, context.settings.TIME_ZONE).format(
-          'YYYY-MM-DD HH:mm',
-        ),
+        wallClock(instant, context.settings.TIME_ZONE)
+          .toISOString()
+          .slice(0, 'YYYY-MM-DD HH:mm'.length)
+          .replace('T', ' '),
     },
   });
   // A failure destroys the stream, which breaks off the download.

@@ -5,9 +5,10 @@ import {
   listEditedPosts,
   listNews,
 } from '@arengo/contract/news';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { keyset } from '../platform/database/keyset';
+import { holdsWords } from '../platform/database/search';
 import { route } from '../platform/http/route';
 import { found } from '../platform/refusal';
 import { newsPosts, type NewsPostRow } from './tables';
@@ -30,9 +31,7 @@ async function pageOfPosts(
     .where(
       and(
         query.category && eq(newsPosts.category, query.category),
-        query.q
-          ? sql`strpos(lower(${newsPosts.title}), lower(${query.q})) > 0`
-          : undefined,
+        query.q ? holdsWords(newsPosts.search_key, query.q) : undefined,
         paging.after,
       ),
     )

@@ -9,6 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/database/columns';
+import { foldedName } from '../platform/database/search';
 
 /** Uploaded ahead of its post, so that the post appears whole. Its id names the stored file. */
 export const newsPictures = pgTable('news_pictures', {
@@ -22,6 +23,9 @@ export const newsPosts = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     category: text().$type<NewsCategory>().notNull(),
     title: text().notNull(),
+    search_key: text()
+      .notNull()
+      .generatedAlwaysAs(foldedName(sql`title`)),
     body: text().notNull(),
     picture_id: uuid().references(() => newsPictures.id),
     image_url: text().generatedAlwaysAs(

@@ -173,6 +173,8 @@ export const broadcastReads = pgTable(
       .notNull()
       .references(() => broadcasts.id, { onDelete: 'cascade' }),
     read_at: instant().notNull(),
+    /** From Mark all read: it stands for every broadcast sent up to then. */
+    covers_until: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.user_id, table.broadcast_id] }),

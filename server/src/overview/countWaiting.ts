@@ -22,9 +22,6 @@ export async function countWaiting(context: Context): Promise<Waiting> {
       await isFlaggedForTaxCode(context),
     ),
     reported_posts: await db.$count(posts, isNotNull(posts.reported_at)),
-    candidacies: await db.$count(
-      candidacies,
-      isWaiting(candidacies.status),
-    ),
+    candidacies: await db.$count(candidacies, isWaiting(candidacies.status)),
   };
 }

@@ -119,7 +119,7 @@ export function ownRecords(
       { title: sql`case when topic <> 'community' then title end`,
         body: sql`case when topic <> 'community' then body end` }),
     announcements_read: rows(broadcastReads, their(broadcastReads.user_id),
-      ['read_at'],
+      ['read_at', 'covers_until'],
       { wording: sql`(select wording from broadcasts where id = broadcast_id)` }),
     past_preferences: rows(pastPreferences, their(pastPreferences.user_id),
       ['until', 'notif_prefs', 'followed_regions']),

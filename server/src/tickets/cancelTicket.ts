@@ -17,7 +17,7 @@ export const cancelTicketRoute = route(
       // The door doesn't lock the event, so only the update itself can tell that the ticket is unused.
       const released = await releaseTickets(
         { ...context, db },
-        event.id,
+        [event.id],
         'holder_cancelled',
         and(eq(tickets.id, ticket.id), ne(tickets.status, 'checked_in')),
       );

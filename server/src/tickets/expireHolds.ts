@@ -29,7 +29,7 @@ export async function lockAndExpireHolds(
   const event = await lockEvent(context.db, eventId);
   const expired = await releaseTickets(
     context,
-    eventId,
+    [eventId],
     'hold_expired',
     and(overdueAt(context.clock.now()), which),
   );

@@ -32,6 +32,10 @@ export async function releaseComingTickets(
     )
     .orderBy(events.id)
     .for('no key update', { of: events });
-  for (const event of coming)
-    await releaseTickets(context, event.id, cause, unused);
+  await releaseTickets(
+    context,
+    coming.map(({ id }) => id),
+    cause,
+    unused,
+  );
 }

@@ -131,7 +131,7 @@ describe('asking to be told of a free seat', () => {
 
   test('stands if the seat has gone before anyone could be told', async () => {
     const { event, first, standing } = await waitingFor();
-    await offerFreeSeats(stack.context, event.id);
+    await offerFreeSeats(stack.context, [event.id]);
     expect(await standing()).toEqual({ told: 0, asked: true });
     await first.cancel();
     expect((await standing()).told).toBe(1);

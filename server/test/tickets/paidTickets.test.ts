@@ -264,5 +264,9 @@ test.each([
     expect(
       await Promise.all(held.map((ticket) => statusOf(member, ticket))),
     ).toEqual(expected);
+    for (const [index, { event_id }] of held.entries())
+      expect(
+        await stack.query`select seats_taken from events where id = ${event_id}`,
+      ).toEqual([{ seats_taken: expected[index] === 'refunded' ? 0 : 1 }]);
   },
 );

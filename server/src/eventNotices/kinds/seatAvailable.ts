@@ -1,5 +1,5 @@
 import { bookingObstacle } from '@arengo/contract/events';
-import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import {
   eventOutline,
@@ -99,11 +99,11 @@ const seatAvailable = defineNotice({
 
 export async function offerFreeSeats(
   context: Context,
-  eventId: string,
+  eventIds: string[],
 ): Promise<void> {
   await notify(context, seatAvailable, {
-    from: sql`${seatRequests} where ${eq(seatRequests.event_id, eventId)}`,
+    from: sql`${seatRequests} where ${inArray(seatRequests.event_id, eventIds)}`,
     userId: seatRequests.user_id,
-    subjectId: eventId,
+    subjectId: seatRequests.event_id,
   });
 }

@@ -1,30 +1,22 @@
 import type { Language } from '@arengo/contract/core';
 import type { DevicePlatform } from '@arengo/contract/notifications';
-import { eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Db } from '../../platform/database/connection';
 import { isMeantFor, topicIsOn } from '../audience';
+import { broadcastReadAt } from '../inbox/readMarks';
 import type { Devices } from '../push/pushTo';
-import {
-  broadcastReads,
-  broadcasts,
-  deviceTokens,
-  type RangeRow,
-} from '../tables';
+import { broadcasts, deviceTokens, type RangeRow } from '../tables';
 import { PEOPLE_PER_RANGE } from './announcement';
 
 /** People whom the rules treat alike. A few such rows are read several times faster than one a person. */
 interface Cohort {
   seqs: number[];
   language: Language;
-  hasRead: boolean | null;
+  hasRead: boolean;
   topicIsOn: boolean;
   keepsQuietHours: boolean;
 }
-
-const hasRead = sql<boolean | null>`(
-  select true from ${broadcastReads}
-  where ${broadcastReads.user_id} = ${users.id} and ${broadcastReads.broadcast_id} = ${broadcasts.id})`;
 
 function inRange(seq: Column, { first_seq, remaining }: RangeRow): SQL {
   return remaining
@@ -35,7 +27,7 @@ function inRange(seq: Column, { first_seq, remaining }: RangeRow): SQL {
 export async function readCohorts(db: Db, range: RangeRow): Promise<Cohort[]> {
   const { rows } = await db.execute<Pick<Cohort, keyof Cohort>>(sql`
     select ${users.language},
-      ${range.remaining ? hasRead : sql`null::boolean`} as "hasRead",
+      ${range.remaining ? isNotNull(broadcastReadAt) : sql`false`} as "hasRead",
       ${topicIsOn(broadcasts.topic)} as "topicIsOn",
       ${users.quiet_hours} as "keepsQuietHours",
       json_agg(${users.seq}) as seqs

@@ -1,9 +1,10 @@
 import type { Notice } from '@arengo/contract/notifications';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Db } from '../../platform/database/connection';
 import { wasSentTo } from '../audience';
-import { broadcastReads, broadcasts, notices } from '../tables';
+import { broadcasts, notices } from '../tables';
+import { broadcastReadAt } from './readMarks';
 
 export interface Entry extends Omit<Notice, 'created_at' | 'read_at'> {
   userId: string;
@@ -18,11 +19,6 @@ interface Choice {
 }
 
 export const isInInbox = sql`${notices.state} = 'sent'`;
-
-export const isReadMark = and(
-  eq(broadcastReads.user_id, users.id),
-  eq(broadcastReads.broadcast_id, broadcasts.id),
-);
 
 /** `where` is a condition on `notices`. */
 export function personalEntries(
@@ -65,11 +61,10 @@ export function broadcastEntries(
       data: broadcasts.data,
       quiet_hours: broadcasts.quiet_hours,
       created_at: sql`${broadcasts.sent_at}`.mapWith(broadcasts.due_at),
-      read_at: broadcastReads.read_at,
+      read_at: broadcastReadAt,
     })
     .from(broadcasts)
     .innerJoin(users, wasSentTo)
-    .leftJoin(broadcastReads, isReadMark)
     .where(where)
     .orderBy(...order);
   return limit ? entries.limit(limit) : entries;

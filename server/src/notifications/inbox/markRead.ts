@@ -39,17 +39,19 @@ export async function markNoticesRead(
     );
 }
 
+/** One mark, on the newest, stands for them all. */
 async function markBroadcastsRead(
   { db, clock }: Context,
   userId: string,
-  which: SQL,
+  until: Date,
 ): Promise<void> {
   await db.execute(sql`
-    insert into ${broadcastReads} (user_id, broadcast_id, read_at)
-    select ${users.id}, ${broadcasts.id}, ${clock.now()}::timestamptz
+    insert into ${broadcastReads} (user_id, broadcast_id, read_at, covers_until)
+    select ${users.id}, ${broadcasts.id}, ${clock.now()}::timestamptz, ${broadcasts.sent_at}
     from ${broadcasts} join ${users} on ${wasSentTo}
-    where ${users.id} = ${userId} and ${which}
-    on conflict do nothing`);
+    where ${users.id} = ${userId} and ${lte(broadcasts.sent_at, until)}
+    order by ${broadcasts.sent_at} desc limit 1
+    on conflict (user_id, broadcast_id) do update set covers_until = excluded.covers_until`);
 }
 
 export const markNoticeReadRoute = route(
@@ -66,7 +68,14 @@ export const markNoticeReadRoute = route(
     const [[personal], [broadcast]] = entries;
     if (personal) await markNoticesRead(context, caller.id, eq(notices.id, id));
     else if (broadcast)
-      await markBroadcastsRead(context, caller.id, eq(broadcasts.id, id));
+      await context.db
+        .insert(broadcastReads)
+        .values({
+          user_id: caller.id,
+          broadcast_id: id,
+          read_at: context.clock.now(),
+        })
+        .onConflictDoNothing();
     else throw new Refusal(problems.not_found);
     return readStatus(context, caller);
   },
@@ -77,11 +86,7 @@ export const markAllNoticesReadRoute = route(
   async (context, { caller, body }) => {
     const until = body.until ? new Date(body.until) : context.clock.now();
     await markNoticesRead(context, caller.id, lte(notices.send_at, until));
-    await markBroadcastsRead(
-      context,
-      caller.id,
-      lte(broadcasts.sent_at, until),
-    );
+    await markBroadcastsRead(context, caller.id, until);
     return readStatus(context, caller);
   },
 );

@@ -13,8 +13,9 @@ import { route } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
 import { wasSentTo } from '../audience';
 import { canPushTo } from '../push/gorush';
-import { broadcastReads, broadcasts, deviceTokens, notices } from '../tables';
-import { isInInbox, isReadMark } from './entries';
+import { broadcasts, deviceTokens, notices } from '../tables';
+import { isInInbox } from './entries';
+import { isUnreadBy } from './readMarks';
 
 const statusOfSession = prepared((db) =>
   db
@@ -30,7 +31,7 @@ const statusOfSession = prepared((db) =>
         where ${notices.user_id} = ${sql.placeholder('id')} and ${isInInbox} and ${notices.read_at} is null
         union all
         select from ${broadcasts} join ${users} on ${wasSentTo}
-        where ${users.id} = ${sql.placeholder('id')} and not exists (select from ${broadcastReads} where ${isReadMark})
+        where ${users.id} = ${sql.placeholder('id')} and ${isUnreadBy(sql.placeholder('id'))}
         limit ${MAX_UNREAD}) unread`,
     )
     .prepare('notification_status'),
