@@ -1,8 +1,7 @@
-import argon2 from 'argon2';
+import * as argon2 from '@node-rs/argon2';
 
-// OWASP's Argon2id setting. The library's default takes 64 MB a hash, which four sign-ins at once would make the server's whole budget.
-const COST = {
-  type: argon2.argon2id,
+// OWASP's parameters for Argon2id, the library's default algorithm. memoryCost is in KiB.
+const HASH_OPTIONS = {
   memoryCost: 19 * 1024,
   timeCost: 2,
   parallelism: 1,
@@ -10,7 +9,7 @@ const COST = {
 
 /** For passwords, and for codes too: a quick hash of six digits is undone in a second. */
 export function hashSecret(secret: string): Promise<string> {
-  return argon2.hash(secret, COST);
+  return argon2.hash(secret, HASH_OPTIONS);
 }
 
 /** With no hash to compare, it does the same work, so that its time does not tell who has an account. */

@@ -5,10 +5,12 @@ import {
   registrationForm,
 } from '@arengo/test/accounts';
 import { ok, stackForSuite } from '@arengo/test/vitest';
-import argon2 from 'argon2';
+import * as argon2 from '@node-rs/argon2';
 import { sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { inTurn, verdict } from './answers';
+
+vi.mock('@node-rs/argon2', { spy: true });
 
 const stack = stackForSuite();
 const post = (path, body) => stack.visitor.post(path, body);
@@ -91,21 +93,28 @@ test.each(Object.entries(PROBES))(
   },
 );
 
-test('a guess costs one slow hash whether or not there is anything to compare it with', async () => {
-  const { email } = await registered(stack);
-  await ok(post('/auth/otp/request', { email }));
-  const code = otherThan(await mailedCode(stack, email));
-  const spies = [vi.spyOn(argon2, 'hash'), vi.spyOn(argon2, 'verify')];
+async function countArgon2Calls(path, body) {
+  vi.clearAllMocks();
+  await post(path, body);
+  return argon2.hash.mock.calls.length + argon2.verify.mock.calls.length;
+}
 
-  const costs = [];
-  for (const address of [email, registrationForm().email]) {
-    await post('/auth/login', { login: address, password: 'guess' });
-    await post('/auth/otp/verify', { email: address, code });
-    costs.push(spies[0].mock.calls.length + spies[1].mock.calls.length);
-    vi.clearAllMocks();
-  }
-  vi.restoreAllMocks();
-  expect(costs).toEqual([2, 2]);
+test('a failed password login makes one Argon2 call, whether or not the account exists', async () => {
+  const { email } = await registered(stack);
+
+  for (const login of [email, registrationForm().email])
+    expect(
+      await countArgon2Calls('/auth/login', { login, password: 'incorrect' }),
+    ).toBe(1);
+});
+
+test('a failed code verification makes one Argon2 call, whether or not the account exists', async () => {
+  const account = await registered(stack);
+  await ok(post('/auth/otp/request', { email: account.email }));
+  const code = otherThan(await mailedCode(stack, account.email));
+
+  for (const email of [account.email, registrationForm().email])
+    expect(await countArgon2Calls('/auth/otp/verify', { email, code })).toBe(1);
 });
 
 test('no mail goes to an address that has no account', async () => {
