@@ -564,11 +564,11 @@ CREATE INDEX "scans_scanned_by_index" ON "scans" USING btree ("scanned_by");--> 
 CREATE INDEX "scans_card_holder_id_index" ON "scans" USING btree ("card_holder_id") WHERE card_holder_id is not null;--> statement-breakpoint
 CREATE INDEX "scans_earlier_by_index" ON "scans" USING btree ("earlier_by") WHERE earlier_by is not null;--> statement-breakpoint
 CREATE INDEX "event_sendings_event_id_created_at_id_index" ON "event_sendings" USING btree ("event_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "events_starts_at_id_ends_at_index" ON "events" USING btree ("starts_at","id","ends_at");--> statement-breakpoint
+CREATE INDEX "events_starts_at_id_ends_at_search_key_index" ON "events" USING btree ("starts_at","id","ends_at","search_key");--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "memberships_card_number_index" ON "memberships" USING btree ("card_number");--> statement-breakpoint
 CREATE INDEX "memberships_year_status_card_number_index" ON "memberships" USING btree ("year","status","card_number");--> statement-breakpoint
-CREATE INDEX "news_posts_published_at_id_index" ON "news_posts" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "news_posts_published_at_id_search_key_index" ON "news_posts" USING btree ("published_at","id","search_key");--> statement-breakpoint
 CREATE INDEX "news_posts_category_published_at_id_index" ON "news_posts" USING btree ("category","published_at","id");--> statement-breakpoint
 CREATE INDEX "news_posts_picture_id_index" ON "news_posts" USING btree ("picture_id");--> statement-breakpoint
 CREATE INDEX "broadcast_ranges_due_at_index" ON "broadcast_ranges" USING btree ("due_at") WHERE "broadcast_ranges"."due_at" is not null;--> statement-breakpoint

@@ -5,7 +5,7 @@ import {
 } from '@arengo/contract/door';
 import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { foldedName, holdsWords } from '../platform/database/search';
+import { foldedName, buildSearchCondition } from '../platform/database/search';
 import { route } from '../platform/http/route';
 import { tickets } from '../tickets/tables';
 import { openDoorList, readDoorEntries } from './doorEntries';
@@ -28,7 +28,7 @@ export const searchDoorListRoute = route(
       .where(
         and(
           eq(tickets.event_id, event.id),
-          holdsWords(foldedName(searched), body.text),
+          buildSearchCondition(foldedName(searched), body.text),
         ),
       )
       .limit(MOST_NAME_MATCHES);

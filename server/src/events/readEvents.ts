@@ -6,18 +6,18 @@ import {
   type EditedEvent,
 } from '@arengo/contract/events';
 import type { Page, PageQuery } from '@arengo/contract/core';
-import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { eq, gt, lte, type SQL } from 'drizzle-orm';
 import type { Db } from '../platform/database/connection';
 import { keyset } from '../platform/database/keyset';
-import { holdsWords } from '../platform/database/search';
+import { buildPageCondition } from '../platform/database/search';
 import { route, type Sendable } from '../platform/http/route';
 import { findEvent } from './findEvent';
 import { showEvent } from './showEvent';
 import { events } from './tables';
 
-async function pageOfEvents(
+async function selectEventPage(
   db: Db,
-  query: PageQuery,
+  query: PageQuery & { q?: string },
   direction: 'asc' | 'desc',
   conditions: (SQL | undefined)[],
 ): Promise<Page<Sendable<EditedEvent>>> {
@@ -25,14 +25,14 @@ async function pageOfEvents(
   const rows = await db
     .select()
     .from(events)
-    .where(and(...conditions, paging.after))
+    .where(buildPageCondition(events, query.q, conditions, paging))
     .orderBy(...paging.order)
     .limit(paging.limit);
   return paging.page(rows.map(showEvent), (row) => [row.starts_at, row.id]);
 }
 
 export const listEventsRoute = route(listEvents, ({ db, clock }, { query }) =>
-  pageOfEvents(db, query, 'asc', [
+  selectEventPage(db, query, 'asc', [
     gt(events.ends_at, clock.now()),
     query.type && eq(events.type, query.type),
     query.region && eq(events.region, query.region),
@@ -43,9 +43,8 @@ export const listEditedEventsRoute = route(
   listEditedEvents,
   ({ db, clock }, { query }) => {
     const coming = query.when === 'coming';
-    return pageOfEvents(db, query, coming ? 'asc' : 'desc', [
+    return selectEventPage(db, query, coming ? 'asc' : 'desc', [
       (coming ? gt : lte)(events.ends_at, clock.now()),
-      query.q ? holdsWords(events.search_key, query.q) : undefined,
     ]);
   },
 );

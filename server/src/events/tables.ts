@@ -54,8 +54,8 @@ export const events = pgTable(
     version: integer().notNull().default(1),
   },
   (table) => [
-    // With the end, so that the list passes over past events without reading them.
-    index().on(table.starts_at, table.id, table.ends_at),
+    // Includes ends_at and search_key, so that list queries filter on them without heap fetches.
+    index().on(table.starts_at, table.id, table.ends_at, table.search_key),
     index().on(table.ends_at),
     check(
       'events_within_capacity',

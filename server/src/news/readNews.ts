@@ -5,10 +5,10 @@ import {
   listEditedPosts,
   listNews,
 } from '@arengo/contract/news';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { keyset } from '../platform/database/keyset';
-import { holdsWords } from '../platform/database/search';
+import { buildPageCondition } from '../platform/database/search';
 import { route } from '../platform/http/route';
 import { found } from '../platform/refusal';
 import { newsPosts, type NewsPostRow } from './tables';
@@ -20,7 +20,7 @@ export async function findPost(
   return found(await db.select().from(newsPosts).where(eq(newsPosts.id, id)));
 }
 
-async function pageOfPosts(
+async function selectPostPage(
   { db }: Context,
   { query }: ParsedInputOf<typeof listEditedPosts>,
 ): Promise<Page<NewsPostRow>> {
@@ -29,10 +29,11 @@ async function pageOfPosts(
     .select()
     .from(newsPosts)
     .where(
-      and(
-        query.category && eq(newsPosts.category, query.category),
-        query.q ? holdsWords(newsPosts.search_key, query.q) : undefined,
-        paging.after,
+      buildPageCondition(
+        newsPosts,
+        query.q,
+        [query.category && eq(newsPosts.category, query.category)],
+        paging,
       ),
     )
     .orderBy(...paging.order)
@@ -41,8 +42,8 @@ async function pageOfPosts(
 }
 
 export const readNewsRoutes = [
-  route(listNews, pageOfPosts),
-  route(listEditedPosts, pageOfPosts),
+  route(listNews, selectPostPage),
+  route(listEditedPosts, selectPostPage),
   ...[getNewsPost, getEditedPost].map((endpoint) =>
     route(endpoint, (context, { params }) => findPost(context, params.id)),
   ),

@@ -37,7 +37,7 @@ export const newsPosts = pgTable(
     version: integer().notNull().default(1),
   },
   (table) => [
-    index().on(table.published_at, table.id),
+    index().on(table.published_at, table.id, table.search_key),
     index().on(table.category, table.published_at, table.id),
     index().on(table.picture_id),
   ],

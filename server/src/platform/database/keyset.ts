@@ -11,7 +11,7 @@ import { invalidField } from '../refusal';
 
 type KeyPart = Date | string | number;
 
-interface Keyset {
+export interface Keyset {
   /** The rows past the cursor, for the query's `where`. */
   after: SQL | undefined;
   order: SQL[];
