@@ -8,10 +8,10 @@ import { showToast } from '../helpers/toast';
 import type { AppThunk } from '../reducers/store';
 import type { PushMessage } from '../services/PushService';
 import { itemsOf } from '../utils/itemsOf';
-import { isOutdated } from './isOutdated';
+import { buildDelayedMessage } from './buildDelayedMessage';
 import { kindOf } from './kinds';
 import { inTurn, ledger } from './ledger';
-import { asMessage, keyOf } from './messages';
+import { keyOf } from './messages';
 
 const NEWS_FOR = 3 * DAY;
 
@@ -65,19 +65,21 @@ export function showInPlaceOfPushes(
       const isQuiet =
         user.quiet_hours && quietHoursEnd(now, selectTimeZone(getState()));
       const tickets = itemsOf(selectMyTickets(getState()).data);
-      const owed = newestFirst.filter(
-        (notice, place) =>
+      const pendingNotices = newestFirst.filter(
+        (notice) =>
           !notice.read_at &&
           !told.includes(notice.id) &&
           Date.parse(notice.created_at) >= since &&
           user.notif_prefs[notice.topic] &&
           !(isQuiet && notice.quiet_hours === 'wait') &&
-          !isOutdated(notice, newestFirst.slice(0, place), tickets, told) &&
-          // The phone's own schedule has that one.
+          // Reminders are scheduled locally.
           notice.kind !== 'event_reminder',
       );
-      for (const notice of owed.reverse()) {
-        await push.show(asMessage(notice));
+      for (const notice of pendingNotices.reverse()) {
+        const newerNotices = newestFirst.slice(0, newestFirst.indexOf(notice));
+        const message = buildDelayedMessage(notice, newerNotices, tickets);
+        if (!message) continue;
+        await push.show(message);
         await ledger.markTold([notice.id]);
       }
     });

@@ -119,28 +119,53 @@ test.each([
   },
 );
 
-test.each([
-  [null, ['New date and place', 'Corrected place']],
-  [MORNING, []],
-])(
-  'of a new date whose place was corrected (read at %s), the morning brings %j',
-  async (read_at, expected) => {
+describe('an event change that a newer change partly supersedes', () => {
+  const TIME_CHANGE = { was_time: '18:00', now_time: '19:00' };
+  const PLACE_CHANGE = { was_place: 'Sala Rossa', now_place: 'Sala Blu' };
+
+  async function showChanges(olderData, newerData, newerReadAt = null) {
     const { app, ticket, add } = await onDuty();
-    const kind = 'event_changed';
-    const ticket_id = ticket.id;
-    add('New date and place', {
-      kind,
-      data: { ticket_id, now_time: 'Fri 14 March', now_place: 'Sala Bul' },
+    ticket.event.title = 'Assembly';
+    add('Older', {
+      kind: 'event_changed',
+      body: 'Older body',
+      data: { ticket_id: ticket.id, ...olderData },
     });
-    add('Corrected place', {
-      kind,
-      read_at,
-      data: { ticket_id, now_place: 'Sala Blu' },
+    add('Newer', {
+      kind: 'event_changed',
+      body: 'Newer body',
+      data: { ticket_id: ticket.id, ...newerData },
+      read_at: newerReadAt,
     });
     await runBackgroundTask(app, MORNING);
-    expect(shownTitles()).toEqual(expected);
-  },
-);
+  }
+
+  const getShownBodies = () => system.shown.map(({ content }) => content.body);
+
+  test('omits the time when the newer change sets another time', async () => {
+    await showChanges(PLACE_CHANGE, TIME_CHANGE);
+
+    expect(getShownBodies()).toEqual([
+      'Assembly: Sala Rossa → Sala Blu',
+      'Newer body',
+    ]);
+  });
+
+  test('omits the place when the newer change sets another place', async () => {
+    await showChanges(
+      { ...TIME_CHANGE, ...PLACE_CHANGE },
+      { was_place: 'Sala Blu', now_place: 'Sala Verde' },
+    );
+
+    expect(getShownBodies()).toEqual(['Assembly: 18:00 → 19:00', 'Newer body']);
+  });
+
+  test('is still shown when the newer change is already read', async () => {
+    await showChanges(PLACE_CHANGE, TIME_CHANGE, MORNING);
+
+    expect(getShownBodies()).toEqual(['Assembly: Sala Rossa → Sala Blu']);
+  });
+});
 
 test('it follows the pages to the soonest ticket', async () => {
   const { app, ticket } = await onDuty();
