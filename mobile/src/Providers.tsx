@@ -20,8 +20,7 @@ export function Providers({ runtime, children }: Props): ReactElement {
       <ServicesContext value={runtime.services}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            {children}
-            <ToastHost />
+            <ToastHost>{children}</ToastHost>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </ServicesContext>

@@ -1,28 +1,27 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, radius, shadows, spacing } from '../../constants';
+import { FooterOffsetContext } from '../../context/FooterOffsetContext';
 import type { ToastOptions } from '../../helpers/toast';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from '../controls/Touchable';
 
-// Clears the tab bar, and a screen's footer.
-const BOTTOM_CLEARANCE = 88;
+// Greater than the tab bar's height.
+const MIN_BOTTOM_OFFSET = 88;
 
-function drawToast({
-  text1,
-  props,
-  isVisible,
-  hide,
-}: ToastConfigParams<ToastOptions>): ReactElement | null {
+function renderToast(
+  { text1, props, isVisible, hide }: ToastConfigParams<ToastOptions>,
+  marginBottom: number,
+): ReactElement | null {
   // The library only slides a toast off screen, where a screen reader would still find it.
   if (!isVisible) return null;
   const { detail, icon = 'checkmark-circle', isError, onPress } = props;
   return (
-    <View role="alert" style={styles.holder}>
+    <View role="alert" style={[styles.container, { marginBottom }]}>
       <Touchable
         onPress={() => {
           hide();
@@ -31,7 +30,7 @@ function drawToast({
         style={[styles.toast, isError && styles.error]}
       >
         <Icon name={icon} color="white" />
-        <View style={styles.words}>
+        <View style={styles.text}>
           <Text variant="smallStrong" color="white">
             {text1}
           </Text>
@@ -47,22 +46,31 @@ function drawToast({
   );
 }
 
-export function ToastHost(): ReactElement {
+export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  // The library makes way for the keyboard on iOS only.
-  const keyboard = useKeyboardHeight();
+  // The library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardHeight();
+  const [footerOffset, setFooterOffset] = useState(0);
+  // The library reads bottomOffset only in show(), so a margin is used to move a visible toast.
+  const marginBottom =
+    keyboardHeight +
+    Math.max(bottom + MIN_BOTTOM_OFFSET, footerOffset + spacing.sm);
   return (
-    <Toast
-      type="arengo"
-      config={{ arengo: drawToast }}
-      position="bottom"
-      bottomOffset={keyboard + bottom + BOTTOM_CLEARANCE}
-    />
+    <FooterOffsetContext value={setFooterOffset}>
+      {children}
+      <Toast
+        type="arengo"
+        config={{ arengo: (params) => renderToast(params, marginBottom) }}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+      />
+    </FooterOffsetContext>
   );
 }
 
 const styles = StyleSheet.create({
-  holder: { alignSelf: 'stretch', paddingHorizontal: spacing.lg },
+  container: { alignSelf: 'stretch', paddingHorizontal: spacing.lg },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -74,5 +82,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.raised,
   },
   error: { backgroundColor: colors.bad },
-  words: { flex: 1 },
+  text: { flex: 1 },
 });

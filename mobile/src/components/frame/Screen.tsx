@@ -21,6 +21,7 @@ import {
 } from '../../context/FreshnessContext';
 import { FieldScrollView } from './FieldScrollView';
 import { OfflineBar } from './OfflineBar';
+import { ScreenFooter } from './ScreenFooter';
 import { TopBar, type TopBarProps } from './TopBar';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -77,9 +78,7 @@ export function Screen({
             <View style={styles.fill}>{children}</View>
           )}
         </FreshnessContext>
-        {footer ? (
-          <View style={[styles.footer, !dark && styles.ruled]}>{footer}</View>
-        ) : null}
+        {footer ? <ScreenFooter dark={dark}>{footer}</ScreenFooter> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -90,10 +89,4 @@ const styles = StyleSheet.create({
   dark: { backgroundColor: colors.primary },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
 });
