@@ -2,10 +2,14 @@ import { problems } from '@arengo/contract/core';
 import { openApp } from '@arengo/test/app';
 import { installCamera } from '@arengo/test/camera';
 import { expect, type Page, type Route } from '@playwright/test';
-import { en } from '../../mobile/src/i18n/en';
-import { it } from '../../mobile/src/i18n/it';
+import { createRequire } from 'node:module';
 import type { Scene } from './scene';
 import type { State, Step, View } from './views';
+
+// The mobile workspace is CommonJS, and Playwright's ESM loader can't import its named exports.
+const require = createRequire(import.meta.url);
+const { en } = require('../../mobile/src/i18n/en');
+const { it } = require('../../mobile/src/i18n/it');
 
 export const SMALL_ITALIAN_PHONE = {
   viewport: { width: 320, height: 640 },
