@@ -10,5 +10,7 @@ test.each([
   ['two_hours', '2031-03-30T04:00+02:00', '2031-03-30T01:00+01:00'],
   ['half_hour', '2031-01-01T00:10+01:00', '2030-12-31T23:40+01:00'],
 ] as const)('%s an event at %s is %s', (reminder, startsAt, expected) => {
-  expect(reminderTime(reminder, startsAt, 'Europe/Rome')).toEqual(new Date(expected));
+  expect(reminderTime(reminder, startsAt, 'Europe/Rome')).toEqual(
+    new Date(expected),
+  );
 });
