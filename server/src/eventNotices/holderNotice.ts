@@ -1,5 +1,5 @@
 import type { TimeAndPlace } from '@arengo/contract/events';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { users, type UserRow } from '../accounts/tables';
 import { eventOutline, timeAndPlaceOf } from '../events/showEvent';
 import { events } from '../events/tables';
@@ -14,6 +14,7 @@ import {
 } from '../notifications/kinds';
 import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
+import { UNNAMED_STATEMENT, prepared } from '../platform/database/prepared';
 import type { Booking } from '../tickets/readTickets';
 import { tickets } from '../tickets/tables';
 import { hasLiveTicket, isIssued } from '../tickets/ticketStates';
@@ -54,12 +55,8 @@ const holderColumns = {
 /** Over `tickets` joined to `toldChanges`. Null if the event has not moved since the booking. */
 export const lastTold = sql<TimeAndPlace | null>`coalesce(${toldChanges.plan}, ${tickets.booked_for})`;
 
-async function readFacts<Details>(
-  { db, clock, settings }: Context,
-  batch: Addressed<Details>[],
-): Promise<(Facts<Details> | undefined)[]> {
-  const moment = { now: clock.now(), timeZone: settings.TIME_ZONE };
-  const rows = await db
+const selectTicketFacts = prepared((db) =>
+  db
     .select({
       ticket: tickets,
       event: eventOutline,
@@ -72,13 +69,20 @@ async function readFacts<Details>(
     .innerJoin(events, eq(events.id, tickets.event_id))
     .innerJoin(users, eq(users.id, tickets.user_id))
     .leftJoin(toldChanges, eq(toldChanges.ticket_id, tickets.id))
-    .leftJoin(eventSendings, gathersEdits(events.id, moment.now))
-    .where(
-      inArray(
-        tickets.id,
-        batch.map(({ subjectId }) => subjectId),
-      ),
-    );
+    .leftJoin(eventSendings, gathersEdits(events.id, sql.placeholder('now')))
+    .where(sql`${tickets.id} = any(${sql.placeholder('ticketIds')}::uuid[])`)
+    .prepare(UNNAMED_STATEMENT),
+);
+
+async function readFacts<Details>(
+  { db, clock, settings }: Context,
+  batch: Addressed<Details>[],
+): Promise<(Facts<Details> | undefined)[]> {
+  const moment = { now: clock.now(), timeZone: settings.TIME_ZONE };
+  const rows = await selectTicketFacts(db).execute({
+    ticketIds: batch.map(({ subjectId }) => subjectId),
+    now: moment.now,
+  });
   const byTicket = new Map(rows.map((row) => [row.ticket.id, row]));
   return batch.map((notice) => {
     const row = byTicket.get(notice.subjectId);

@@ -35,7 +35,7 @@ export async function recordSending(
 /** A condition on `eventSendings`: the event's change notice, while it waits for further edits. */
 export function gathersEdits(
   eventId: string | SQLWrapper,
-  now: Date,
+  now: Date | SQLWrapper,
 ): SQL | undefined {
   return and(
     eq(eventSendings.event_id, eventId),

@@ -1,5 +1,6 @@
 import type { EditedMovement } from '@arengo/contract/movement';
 import type { Context } from '../platform/context';
+import { prepared } from '../platform/database/prepared';
 import { movement } from './tables';
 
 export const NEW_INSTALL = {
@@ -13,11 +14,15 @@ export const NEW_INSTALL = {
   version: 1,
 };
 
+const selectMovement = prepared((db) =>
+  db.select().from(movement).prepare('movement'),
+);
+
 export async function readMovement({
   db,
   settings,
 }: Pick<Context, 'db' | 'settings'>): Promise<EditedMovement> {
-  const [details = NEW_INSTALL] = await db.select().from(movement);
+  const [details = NEW_INSTALL] = await selectMovement(db).execute();
   return {
     ...details,
     time_zone: settings.TIME_ZONE,

@@ -1,11 +1,33 @@
 import type { Localized } from '@arengo/contract/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/database/prepared';
 import type { Push } from '../push/payload';
 import type { Tally } from '../push/pushState';
 import { pushTo, type Recipient } from '../push/pushTo';
 import { broadcastRanges, type RangeRow } from '../tables';
 import { readCohorts, readDevices } from './readRange';
+
+const updateRange = prepared((db) =>
+  db
+    .update(broadcastRanges)
+    .set({
+      tally: sql`${sql.placeholder('tally')}`,
+      remaining: sql`${sql.placeholder('remaining')}`,
+      reached_devices: sql`${sql.placeholder('reachedDevices')}`,
+      failures: sql`${sql.placeholder('failures')}`,
+      due_at: sql`${sql.placeholder('dueAt')}`,
+    })
+    .where(
+      and(
+        eq(broadcastRanges.broadcast_id, sql.placeholder('broadcastId')),
+        eq(broadcastRanges.first_seq, sql.placeholder('firstSeq')),
+        // Matches no row if the claim expired and another server claimed the range.
+        eq(broadcastRanges.due_at, sql.placeholder('claimedUntil')),
+      ),
+    )
+    .prepare('update_broadcast_range'),
+);
 
 /** One pass over a claimed range: at first everyone, then those who were held or are to be retried. */
 export async function pushRange(
@@ -33,24 +55,17 @@ export async function pushRange(
 
   const tally: Tally = { ...range.tally, held: 0, retrying: 0 };
   for (const state of states.values()) tally[state] = (tally[state] ?? 0) + 1;
-  await db
-    .update(broadcastRanges)
-    .set({
-      tally,
-      remaining: [...dueAt.keys()],
-      reached_devices: [...reached.values()].flat(),
-      failures: tally.retrying ? range.failures + 1 : 0,
-      due_at:
-        dueAt.size > 0
-          ? new Date(Math.min(...[...dueAt.values()].map(Number)))
-          : null,
-    })
-    .where(
-      and(
-        eq(broadcastRanges.broadcast_id, range.broadcast_id),
-        eq(broadcastRanges.first_seq, range.first_seq),
-        // Not if the claim ran out and another server has taken over.
-        sql`${broadcastRanges.due_at} = ${range.due_at}`,
-      ),
-    );
+  await updateRange(db).execute({
+    broadcastId: range.broadcast_id,
+    firstSeq: range.first_seq,
+    claimedUntil: range.due_at,
+    tally: JSON.stringify(tally),
+    remaining: [...dueAt.keys()],
+    reachedDevices: [...reached.values()].flat(),
+    failures: tally.retrying ? range.failures + 1 : 0,
+    dueAt:
+      dueAt.size > 0
+        ? new Date(Math.min(...[...dueAt.values()].map(Number)))
+        : null,
+  });
 }

@@ -1,8 +1,8 @@
 import type { Language } from '@arengo/contract/core';
-import type { DevicePlatform } from '@arengo/contract/notifications';
-import { eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Db } from '../../platform/database/connection';
+import { UNNAMED_STATEMENT, prepared } from '../../platform/database/prepared';
 import { isMeantFor, topicIsOn } from '../audience';
 import { broadcastReadAt } from '../inbox/readMarks';
 import type { Devices } from '../push/pushTo';
@@ -18,23 +18,51 @@ interface Cohort {
   keepsQuietHours: boolean;
 }
 
-function inRange(seq: Column, { first_seq, remaining }: RangeRow): SQL {
-  return remaining
-    ? sql`${seq} = any(${sql.param(remaining)}::int[])`
-    : sql`${seq} between ${first_seq} and ${first_seq + PEOPLE_PER_RANGE - 1}`;
+const REMAINING_SEQS = sql`${sql.placeholder('remaining')}::int[]`;
+
+/** Builds a condition on `seq` from the placeholders `first_seq` and `remaining`, which are fields of a `RangeRow`. */
+function buildRangeCondition(seq: Column): SQL {
+  const firstSeq = sql`${sql.placeholder('first_seq')}::int`;
+  return sql`${seq} >= ${firstSeq} and ${seq} < ${firstSeq} + ${PEOPLE_PER_RANGE}
+    and (${REMAINING_SEQS} is null or ${seq} = any(${REMAINING_SEQS}))`;
 }
 
-export async function readCohorts(db: Db, range: RangeRow): Promise<Cohort[]> {
-  const { rows } = await db.execute<Pick<Cohort, keyof Cohort>>(sql`
-    select ${users.language},
-      ${range.remaining ? isNotNull(broadcastReadAt) : sql`false`} as "hasRead",
-      ${topicIsOn(broadcasts.topic)} as "topicIsOn",
-      ${users.quiet_hours} as "keepsQuietHours",
-      json_agg(${users.seq}) as seqs
-    from ${users} join ${broadcasts} on ${eq(broadcasts.id, range.broadcast_id)}
-    where ${inRange(users.seq, range)} and ${isMeantFor}
-    group by 1, 2, 3, 4`);
-  return rows;
+const selectCohorts = prepared((db) =>
+  db
+    .select({
+      language: users.language,
+      // Read marks are checked only on a repeat pass, when `remaining` is set.
+      hasRead: sql<boolean>`${REMAINING_SEQS} is not null and ${isNotNull(broadcastReadAt)}`,
+      topicIsOn: topicIsOn(broadcasts.topic),
+      keepsQuietHours: users.quiet_hours,
+      seqs: sql<number[]>`json_agg(${users.seq})`,
+    })
+    .from(users)
+    .innerJoin(broadcasts, eq(broadcasts.id, sql.placeholder('broadcast_id')))
+    .where(and(buildRangeCondition(users.seq), isMeantFor))
+    .groupBy(sql`1, 2, 3, 4`)
+    .prepare(UNNAMED_STATEMENT),
+);
+
+const selectDevices = prepared((db) =>
+  db
+    .select({
+      platform: deviceTokens.platform,
+      ids: sql<number[]>`json_agg(id)`,
+      owners: sql<number[]>`json_agg(user_seq)`,
+      // A token contains no spaces.
+      tokens: sql`string_agg(token, ' ')`.mapWith((tokens: string) =>
+        tokens.split(' '),
+      ),
+    })
+    .from(deviceTokens)
+    .where(buildRangeCondition(deviceTokens.user_seq))
+    .groupBy(deviceTokens.platform)
+    .prepare(UNNAMED_STATEMENT),
+);
+
+export function readCohorts(db: Db, range: RangeRow): Promise<Cohort[]> {
+  return selectCohorts(db).execute(range);
 }
 
 /**
@@ -42,19 +70,7 @@ export async function readCohorts(db: Db, range: RangeRow): Promise<Cohort[]> {
  * while the gateway answers, V8 files them as long-lived, and memory doubles.
  */
 export async function readDevices(db: Db, range: RangeRow): Promise<Devices> {
-  const { rows } = await db.execute<{
-    platform: DevicePlatform;
-    ids: number[];
-    owners: number[];
-    /** A token has no spaces. */
-    tokens: string;
-  }>(sql`
-    select platform, json_agg(id) as ids, json_agg(user_seq) as owners, string_agg(token, ' ') as tokens
-    from ${deviceTokens} where ${inRange(deviceTokens.user_seq, range)} group by platform`);
-  const columns = rows.map((row) => ({
-    ...row,
-    tokens: row.tokens.split(' '),
-  }));
+  const columns = await selectDevices(db).execute(range);
   return {
     forEach(visit) {
       for (const { platform, ids, owners, tokens } of columns)

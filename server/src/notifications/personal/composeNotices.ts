@@ -1,5 +1,5 @@
 import { MINUTE } from '@arengo/contract/time';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { users } from '../../accounts/tables';
 import type { Context } from '../../platform/context';
 import { isLockTimeout } from '../../platform/database/violations';
@@ -8,14 +8,27 @@ import { announceNotices } from '../inbox/liveInbox';
 import { handlingOf, type NoticeKind } from '../kinds';
 import { notices } from '../tables';
 import { dropRepeatedPushes } from './dropRepeatedPushes';
-import { addressed, stageSweep, type Claimed } from './stage';
+import {
+  addressed,
+  buildBatchCondition,
+  stageSweep,
+  type BatchParameters,
+  type Claimed,
+  type NoticeQueue,
+} from './stage';
 
 const isWaiting = sql`${notices.state} = 'waiting'`;
 
-async function compose(
+const QUEUE: NoticeQueue = {
+  dueAt: notices.send_at,
+  where: isWaiting,
+  batchSize: 500,
+};
+
+async function composeBatch(
   context: Context,
   kind: NoticeKind,
-  batch: SQL,
+  batch: BatchParameters,
 ): Promise<number> {
   const { db, clock } = context;
   const claimed = await db
@@ -26,7 +39,8 @@ async function compose(
     })
     .from(notices)
     .innerJoin(users, eq(users.id, notices.user_id))
-    .where(batch);
+    .where(buildBatchCondition(QUEUE))
+    .execute(batch);
   const wanted = claimed.filter((row) => row.wanted);
   const messages =
     wanted.length > 0
@@ -110,16 +124,14 @@ async function compose(
 /** Turns due notices into inbox entries, whose pushes and e-mails then fall due. */
 export const composeNotices = stageSweep({
   name: 'compose notices',
-  dueAt: notices.send_at,
-  where: isWaiting,
-  batchSize: 500,
-  async work(context, kind, batch) {
+  queue: QUEUE,
+  async processBatch(context, kind, batch) {
     const { db, clock, log } = context;
     try {
       return await db.transaction(async (tx) => {
         // A request may hold what the kind writes while it waits for these notices. The sender gives way.
         await tx.execute(sql`set local lock_timeout = '200ms'`);
-        return compose({ ...context, db: tx }, kind, batch);
+        return composeBatch({ ...context, db: tx }, kind, batch);
       });
     } catch (err) {
       if (isLockTimeout(err)) return 1;
@@ -130,7 +142,8 @@ export const composeNotices = stageSweep({
         .set({
           send_at: sql`${clock.now()}::timestamptz + (0.1 + random()) * ${MINUTE} * interval '1 ms'`,
         })
-        .where(and(batch, isWaiting));
+        .where(and(buildBatchCondition(QUEUE), isWaiting))
+        .execute(batch);
       return 0;
     }
   },

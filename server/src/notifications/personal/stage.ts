@@ -13,15 +13,38 @@ import {
 import { notices, type NoticeRow } from '../tables';
 import { POLL_MS } from '../timing';
 
-/** A step that notices pass through: the inbox, the push or the e-mail. Each runs apart, so none stalls another. */
-interface Stage {
-  name: string;
+/** The notices that are queued for one stage. */
+export interface NoticeQueue {
   dueAt: PgColumn;
-  /** Which notices are at this step. */
   where: SQL;
   batchSize: number;
-  /** `batch` is a condition that picks and locks the notices due longest. */
-  work(context: Context, kind: NoticeKind, batch: SQL): Promise<number>;
+}
+
+/** The values for the placeholders in `buildBatchCondition`. */
+export type BatchParameters = { kindName: string; now: Date };
+
+/** One delivery stage: inbox, push or e-mail. Each is a separate sweep, so a slow one doesn't block the others. */
+interface Stage {
+  name: string;
+  queue: NoticeQueue;
+  /** Returns the number of notices processed. */
+  processBatch(
+    context: Context,
+    kind: NoticeKind,
+    batch: BatchParameters,
+  ): Promise<number>;
+}
+
+/** Builds a condition that selects and locks the `batchSize` most overdue notices of one kind. */
+export function buildBatchCondition({
+  dueAt,
+  where,
+  batchSize,
+}: NoticeQueue): SQL {
+  return sql`${notices.id} = any(array(
+    select id from ${notices}
+    where ${and(eq(notices.kind, sql.placeholder('kindName')), where, lte(dueAt, sql.placeholder('now')))}
+    order by ${dueAt} limit ${batchSize} for update skip locked))`;
 }
 
 export interface Claimed {
@@ -32,10 +55,8 @@ export interface Claimed {
 /** Kinds take turns, a batch each, so that a cancellation never queues behind a mass of another kind. */
 export function stageSweep({
   name,
-  dueAt,
-  where,
-  batchSize,
-  work,
+  queue: { dueAt, where },
+  processBatch,
 }: Stage): Sweep {
   const dueKinds = prepared((db) =>
     db
@@ -55,20 +76,13 @@ export function stageSweep({
         names: [...noticeKinds.keys()],
         now,
       });
-      let worked = 0;
-      for (const kind of due.flatMap(
-        (row) => noticeKinds.get(row.name) ?? [],
-      )) {
-        worked += await work(
-          context,
-          kind,
-          sql`${notices.id} = any(array(
-            select id from ${notices}
-            where ${and(eq(notices.kind, kind.name), where, lte(dueAt, now))}
-            order by ${dueAt} limit ${batchSize} for update skip locked))`,
-        );
-      }
-      return worked;
+      let processedCount = 0;
+      for (const kind of due.flatMap((row) => noticeKinds.get(row.name) ?? []))
+        processedCount += await processBatch(context, kind, {
+          kindName: kind.name,
+          now,
+        });
+      return processedCount;
     },
   };
 }
