@@ -12,6 +12,8 @@ const listeners = new Set<() => void>();
 export const serverClock = {
   now: (): number => Date.now() + offset,
 
+  getOffset: (): number => offset,
+
   fromPhoneTime: (time: number): number => time + offset,
 
   toPhoneTime: (time: number): number => time - offset,
